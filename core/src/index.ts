@@ -1,0 +1,2 @@
+export * from './paintings/catalogue';
+export * from './reveal';

@@ -1,0 +1,1 @@
+export const CELL_COUNT = 400;
