@@ -1,1 +1,4 @@
-export const CELL_COUNT = 400;
+export * from './brushEdge';
+export * from './layout';
+export * from './paths';
+export * from './progress';
