@@ -1,0 +1,3 @@
+export { Columns } from './Columns';
+export { Screen, type ScreenProps } from './Screen';
+export { useIsWide } from './useIsWide';

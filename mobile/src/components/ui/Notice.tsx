@@ -1,0 +1,39 @@
+import { cn } from '@gluestack-ui/utils/nativewind-utils';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import type { Tone } from '../../theme';
+import { Button } from './Button';
+import { Card } from './Card';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import type { Action } from './useGuardedPress';
+
+const icons: Partial<Record<Tone, IconName>> = { success: 'checkmark-circle', danger: 'alert-circle' };
+
+interface NoticeProps {
+  message: string;
+  title?: string;
+  tone?: Tone;
+  icon?: IconName;
+  action?: Action;
+  className?: string;
+}
+
+export function Notice({ message, title, tone = 'primary', icon, action, className }: NoticeProps): ReactElement {
+  return (
+    <Card
+      tone={tone}
+      role={tone === 'danger' ? 'alert' : 'status'}
+      className={cn('flex-row flex-wrap items-center justify-end rounded-[14px] px-3.5 py-1', className)}
+    >
+      <View className="shrink grow basis-48 flex-row items-center gap-2.5 py-2.5">
+        <Icon name={icon ?? icons[tone] ?? 'information-circle'} tone={tone} />
+        <View className="flex-1">
+          {!!title && <Text variant="strong">{title}</Text>}
+          <Text className={cn('text-[14px] leading-[20px]', !title && 'font-medium')}>{message}</Text>
+        </View>
+      </View>
+      {action && <Button variant="ghost" size="sm" tone={tone} className="-mr-2" {...action} />}
+    </Card>
+  );
+}

@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useTranslation } from '../../i18n';
+import { IconButton } from './Button';
+import { Field, type FieldProps } from './Field';
+import { Text } from './Text';
+
+interface StepperProps extends FieldProps {
+  /** A whole number; `format` can show it in other units. */
+  value: number;
+  onChange: (value: number) => void;
+  min: number;
+  max: number;
+  step?: number;
+  format?: (value: number) => string;
+}
+
+export function Stepper({
+  value,
+  onChange,
+  min,
+  max,
+  step = 1,
+  format = String,
+  ...field
+}: StepperProps): ReactElement {
+  const { t } = useTranslation();
+  const { label } = field;
+  return (
+    <Field {...field}>
+      <View
+        role="group"
+        aria-label={label}
+        className="flex-row items-center rounded-button border border-line bg-input p-1"
+      >
+        <IconButton
+          icon="remove"
+          tint="primary"
+          className="rounded-[10px]"
+          label={t('common.decrease', { label })}
+          disabled={value <= min}
+          onPress={() => onChange(Math.max(min, value - step))}
+        />
+        <Text aria-live="polite" variant="heading" className="flex-1 text-center">
+          {format(value)}
+        </Text>
+        <IconButton
+          icon="add"
+          tint="primary"
+          className="rounded-[10px]"
+          label={t('common.increase', { label })}
+          disabled={value >= max}
+          onPress={() => onChange(Math.min(max, value + step))}
+        />
+      </View>
+    </Field>
+  );
+}

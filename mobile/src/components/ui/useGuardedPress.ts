@@ -1,0 +1,38 @@
+import { useRef, useState } from 'react';
+import { i18n } from '../../i18n';
+import { toast } from './toastStore';
+
+/** May return a promise. */
+export type PressHandler = () => unknown;
+
+export interface Action {
+  label: string;
+  onPress: PressHandler;
+}
+
+/** The last resort for a failure that its screen did not handle, so that it never looks like success. */
+export function reportFailure(error: unknown): void {
+  console.error(error);
+  toast({ message: i18n.t('common.failed.action'), tone: 'danger' });
+}
+
+/** Ignores further taps until the promise that `onPress` returned has settled. */
+export function useGuardedPress(onPress?: PressHandler): { press: () => void; busy: boolean } {
+  // Two taps can land before the next render, so state alone would let both through.
+  const running = useRef(false);
+  const [busy, setBusy] = useState(false);
+
+  function press(): void {
+    if (running.current) return;
+    const result = onPress?.();
+    if (!(result instanceof Promise)) return;
+    running.current = true;
+    setBusy(true);
+    void result.catch(reportFailure).finally(() => {
+      running.current = false;
+      setBusy(false);
+    });
+  }
+
+  return { press, busy };
+}

@@ -1,0 +1,14 @@
+import { speak, stop } from 'expo-speech';
+import type { Speech } from './types';
+
+const CHILD_PACE = 0.9;
+
+export const speech: Speech = {
+  async speak(text, language) {
+    await stop();
+    await new Promise<void>((resolve, reject) =>
+      speak(text, { language, rate: CHILD_PACE, onDone: () => resolve(), onStopped: () => resolve(), onError: reject }),
+    );
+  },
+  stop,
+};
