@@ -18,11 +18,11 @@ export const cashRules = {
     ]),
     ({ books, at }, data) => {
       if ('questlineId' in data) {
-        const questline = books.findToRemove('questlines', data.questlineId, 'questlineNotFound');
+        const questline = books.findUnlessDeleted('questlines', data.questlineId, 'questlineNotFound');
         if (questline) books.update('questlines', questline, { owedMinor: owedAfterPayday(questline, data.upToMinor) });
         return;
       }
-      const jar = books.findToRemove('jars', data.jarId, 'childNotFound');
+      const jar = books.findUnlessDeleted('jars', data.jarId, 'childNotFound');
       if (jar) books.update('jars', jar, jarHolding(jar, jar.balanceMinor, owedAfterPayday(jar, data.upToMinor), at));
     },
   ),

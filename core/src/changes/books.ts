@@ -39,8 +39,8 @@ export class Books {
     return ids.flatMap((id) => this.peek(table, id) ?? []) as RowOf[T][];
   }
 
-  /** For changes that remove a row: undefined if that is already done, and a refusal if it never existed. */
-  findToRemove<T extends TableName>(
+  /** Undefined for a deleted row, which leaves nothing to do, and a refusal for one that never existed. */
+  findUnlessDeleted<T extends TableName>(
     table: T,
     id: string,
     missing: RefusalCode,

@@ -43,7 +43,7 @@ export const choreRules = {
   }),
 
   'chore.remove': rule(z.strictObject({ choreId: fields.id }), ({ books }, { choreId }) => {
-    const chore = books.findToRemove('chores', choreId, 'choreNotFound', [choreId]);
+    const chore = books.findUnlessDeleted('chores', choreId, 'choreNotFound', [choreId]);
     if (!chore) return;
     for (const mark of pendingMarksOf(books, choreId)) books.remove('choreCompletions', mark.id);
     books.update('chores', chore, { active: false, isRemoved: true });

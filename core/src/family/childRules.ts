@@ -60,7 +60,7 @@ export const childRules = {
   }),
 
   'child.remove': rule(z.strictObject({ childId: fields.id }), ({ books }, { childId }) => {
-    if (!books.findToRemove('children', childId, 'childNotFound')) return;
+    if (!books.findUnlessDeleted('children', childId, 'childNotFound')) return;
     for (const table of ERASED_WITH_CHILD) {
       for (const { id } of books.where(table, 'childId', childId)) books.remove(table, id);
     }

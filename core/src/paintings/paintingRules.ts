@@ -23,7 +23,7 @@ export const paintingRules = {
     (context, { questlineId, onlyIfCurrent, ...look }) => {
       const { books } = context;
       if (onlyIfCurrent) {
-        const questline = books.findToRemove('questlines', questlineId, 'questlineNotFound');
+        const questline = books.findUnlessDeleted('questlines', questlineId, 'questlineNotFound');
         if (!questline || !hasLook(paintingOf(books, questline), look)) return;
       }
       repaint(context, questlineById(books, questlineId), look);

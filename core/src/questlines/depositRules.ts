@@ -100,7 +100,12 @@ export const depositRules = {
     z.strictObject({ depositId: fields.id, mayReopen: z.boolean().optional(), questlineId: fields.id.optional() }),
     (context, { depositId, mayReopen, questlineId }) => {
       const { books } = context;
-      const deposit = books.findToRemove('deposits', depositId, 'depositNotFound', questlineId ? [questlineId] : []);
+      const deposit = books.findUnlessDeleted(
+        'deposits',
+        depositId,
+        'depositNotFound',
+        questlineId ? [questlineId] : [],
+      );
       if (!deposit) return;
       const questline = questlineById(books, deposit.questlineId);
       const partner = deposit.partnerId ? books.find('deposits', deposit.partnerId, [questline.id]) : undefined;

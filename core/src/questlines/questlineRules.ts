@@ -88,7 +88,7 @@ export const questlineRules = {
 
   'questline.delete': rule(named.extend({ refund: z.boolean() }), (context, { questlineId, refund }) => {
     const { books } = context;
-    const questline = books.findToRemove('questlines', questlineId, 'questlineNotFound');
+    const questline = books.findUnlessDeleted('questlines', questlineId, 'questlineNotFound');
     if (!questline) return;
     const deposits = books.where('deposits', 'questlineId', questlineId);
     // The goal may have been completed or reopened elsewhere since the parent read the confirmation.
