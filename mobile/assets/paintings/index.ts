@@ -1,0 +1,22 @@
+// Written by `npm run art`. Do not edit.
+/* eslint-disable */
+import type { PresetStyleId, RevealLayout, SceneId } from '@paintjar/core';
+import { seaside } from './seaside';
+import { bike } from './bike';
+
+export interface SceneSubject {
+  key: string;
+  percent: 25 | 50 | 75 | 100;
+  box: { x: number; y: number; width: number; height: number };
+}
+
+export interface SceneArt {
+  styles: Record<PresetStyleId, number>;
+  thumbnails: Record<PresetStyleId, number>;
+  sketch: number;
+  /** Three discoveries and then the hero, in the order in which they are finished. */
+  subjects: SceneSubject[];
+  layout: () => RevealLayout;
+}
+
+export const SCENE_ART = { seaside, bike } as Record<SceneId, SceneArt>;

@@ -1,0 +1,4 @@
+export * from './curves';
+export * from './maths';
+export * from './polygon';
+export * from './random';

@@ -1,0 +1,2 @@
+export { paintScene } from './paint';
+export { presetRecipe, type Recipe } from './recipe';

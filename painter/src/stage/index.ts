@@ -1,0 +1,3 @@
+export type * from './scene';
+export type * from './shape';
+export * from './stage';
