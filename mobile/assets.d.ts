@@ -1,5 +1,3 @@
-/// <reference types="nativewind/types" />
-
 declare module '*.css';
 
 declare module '*.png' {

@@ -12,7 +12,7 @@ export function DateField({ label, value, onChange, min, max }: DateFieldProps):
       max={max ?? '9999-12-31'}
       onChange={(event) => onChange(event.target.value || null)}
       style={{ colorScheme: useScheme() }}
-      className="min-h-[52px] w-full rounded-input border border-line bg-input px-3.5 text-[16px] text-ink outline-none focus:border-primary"
+      className="min-h-[52px] w-full rounded-input border border-soft/25 bg-field px-3.5 text-[16px] text-ink outline-none focus:border-primary"
     />
   );
 }

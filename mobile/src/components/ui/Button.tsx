@@ -14,7 +14,7 @@ const buttonClass = tva({
   variants: {
     variant: {
       primary: 'bg-primary-fill',
-      secondary: 'border border-line bg-input',
+      secondary: 'border border-soft/25 bg-field',
       ghost: '',
       danger: 'bg-danger-fill',
       gold: 'bg-gold-fill',

@@ -13,16 +13,28 @@ export interface CardProps extends ViewProps {
   disabled?: boolean;
 }
 
-export function Card({ tone, onPress, disabled, className, ...props }: CardProps): ReactElement {
+export function Card({ tone, onPress, disabled, className, children, ...props }: CardProps): ReactElement {
   const { press } = useGuardedPress(onPress);
   const look = cn(
-    'overflow-hidden rounded-[20px] border p-4',
-    tone ? tints[tone] : 'border-line bg-card',
+    'overflow-hidden rounded-[20px] border border-line p-4',
+    tone && tints[tone],
+    'bg-card',
     disabled && 'opacity-40',
     className,
   );
-  if (!onPress) return <View className={look} {...props} />;
+  // The tint lies over the card's own colour; straight on the cream page it turns muddy.
+  const wash = tone && <View pointerEvents="none" className={cn('absolute inset-0', tints[tone])} />;
+  if (!onPress)
+    return (
+      <View className={look} {...props}>
+        {wash}
+        {children}
+      </View>
+    );
   return (
-    <Pressable role="button" disabled={disabled} onPress={press} className={cn(look, 'active:opacity-70')} {...props} />
+    <Pressable role="button" disabled={disabled} onPress={press} className={cn(look, 'active:opacity-70')} {...props}>
+      {wash}
+      {children}
+    </Pressable>
   );
 }

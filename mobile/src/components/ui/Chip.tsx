@@ -21,7 +21,7 @@ export function Chip({ label, selected, icon, leading, className, ...props }: Ch
       aria-checked={selected}
       className={cn(
         'min-h-11 min-w-11 max-w-full flex-row items-center justify-center gap-1.5 rounded-full border px-3.5 py-1 active:opacity-60',
-        selected ? 'border-primary bg-primary/10' : 'border-line bg-input',
+        selected ? 'border-primary bg-primary/10' : 'border-soft/25 bg-field',
         props.disabled && 'opacity-40',
         className,
       )}

@@ -2,7 +2,7 @@ import { toAsciiDigits } from '@paintjar/core';
 import { useState, type ReactElement } from 'react';
 import { TextInput, View, type TextStyle } from 'react-native';
 import OtpTextInput from 'react-native-otp-textinput';
-import { usePalette } from '../../theme';
+import { usePalette, withAlpha } from '../../theme';
 import { Field, type FieldProps } from './Field';
 
 const LENGTH = 6;
@@ -36,11 +36,11 @@ interface CodeInputProps extends FieldProps {
 export function CodeInput({ value, onChange, onComplete, disabled, ...field }: CodeInputProps): ReactElement {
   const palette = usePalette();
   const [focused, setFocused] = useState(false);
-  const idle = field.error ? palette.danger : palette.line;
+  const idle = field.error ? palette.danger : withAlpha(palette.soft, 0.25);
   const borders = Array.from({ length: LENGTH }, (_, cell) =>
     focused && cell === value.length ? palette.primary : idle,
   );
-  const cell: TextStyle = { ...CELL, color: palette.ink, backgroundColor: palette.input };
+  const cell: TextStyle = { ...CELL, color: palette.ink, backgroundColor: palette.field };
 
   function enter(text: string): void {
     const digits = toAsciiDigits(text).replace(/\D/g, '');

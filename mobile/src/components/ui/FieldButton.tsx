@@ -23,7 +23,7 @@ export function FieldButton({ label, text, icon, expanded, onPress }: FieldButto
       aria-label={`${label}, ${text}`}
       aria-expanded={expanded}
       onPress={open}
-      className="min-h-[52px] flex-row items-center gap-2 rounded-input border border-line bg-input px-3.5 py-2 active:opacity-70"
+      className="min-h-[52px] flex-row items-center gap-2 rounded-input border border-soft/25 bg-field px-3.5 py-2 active:opacity-70"
     >
       <Text className="flex-1 text-[16px]">{text}</Text>
       <Icon name={icon} tone="soft" />

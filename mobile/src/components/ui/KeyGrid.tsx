@@ -48,7 +48,11 @@ export function KeyGrid({ onKey, decimalKey = '', round, disabled }: KeyGridProp
                 aria-label={labels[key] ?? key}
                 disabled={disabled}
                 onPress={() => press(key)}
-                className={cn('items-center justify-center active:bg-primary/20', shape, !labels[key] && 'bg-input')}
+                className={cn(
+                  'items-center justify-center active:bg-primary/20',
+                  shape,
+                  !labels[key] && (round ? 'border border-line bg-field' : 'bg-input'),
+                )}
               >
                 {key === DELETE_KEY ? (
                   <Icon name="backspace-outline" size={26} />

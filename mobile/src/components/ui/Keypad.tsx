@@ -1,4 +1,5 @@
-import { useMemo, type ReactElement } from 'react';
+import { separatorsOf } from '@paintjar/core';
+import type { ReactElement } from 'react';
 import { deviceLocale } from '../../i18n';
 import { DELETE_KEY, KeyGrid } from './KeyGrid';
 
@@ -21,7 +22,7 @@ function textAfterKey(text: string, key: string, separator: string, decimals: nu
 }
 
 export function Keypad({ value, onChange, decimals }: KeypadProps): ReactElement {
-  const separator = useMemo(() => [...(1.5).toLocaleString(deviceLocale())][1], []);
+  const separator = separatorsOf(deviceLocale()).decimal;
   return (
     <KeyGrid
       decimalKey={decimals > 0 ? separator : undefined}

@@ -55,7 +55,7 @@ export function PickerField<Value extends string | number>({
   }
   return (
     <Field {...field}>
-      <View className="rounded-input border border-line bg-input">{picker}</View>
+      <View className="rounded-input border border-soft/25 bg-field">{picker}</View>
     </Field>
   );
 }

@@ -31,7 +31,7 @@ export function Stepper({
       <View
         role="group"
         aria-label={label}
-        className="flex-row items-center rounded-button border border-line bg-input p-1"
+        className="flex-row items-center rounded-button border border-soft/25 bg-field p-1"
       >
         <IconButton
           icon="remove"

@@ -36,9 +36,9 @@ export function TextField({ label, hint, error, limit, className, ...input }: Te
         cursorColor={palette.primary}
         textAlignVertical={input.multiline ? 'top' : 'center'}
         className={cn(
-          'rounded-input border bg-input px-3.5 py-3 text-[16px] text-ink web:outline-none',
+          'rounded-input border bg-field px-3.5 py-3 text-[16px] text-ink web:outline-none',
           input.multiline ? 'min-h-24' : 'min-h-[52px]',
-          error ? 'border-danger focus:border-danger' : 'border-line focus:border-primary',
+          error ? 'border-danger focus:border-danger' : 'border-soft/25 focus:border-primary',
         )}
         {...input}
       />
