@@ -1,0 +1,4 @@
+export { CHORE_ICONS, ChoreArt, type ChoreIcon } from './ChoreArt';
+export { EmptyArt, type EmptySubject } from './EmptyArt';
+export { JarArt } from './JarArt';
+export { LevelBadge } from './LevelBadge';
