@@ -106,3 +106,14 @@ export function Landscape(place: Placement): ReactElement {
     </At>
   );
 }
+
+export function Sock({ colour = paint.berry, ...place }: ColouredPlacement): ReactElement {
+  return (
+    <At {...place}>
+      <Path d="M-3 -14H9V5Q9 9 5 11L-4 15Q-10 16 -11 11Q-11 8 -8 6L-3 3Z" fill={colour} />
+      <Rect x={-3} y={-11} width={12} height={2.5} fill={paint.white} />
+      <Rect x={-3} y={-6} width={12} height={2.5} fill={paint.white} />
+      <Path d="M9 2V5Q9 9 5 11Q1 4 9 2ZM-4 15Q-10 16 -11 11Q-11 8 -8 6Q-3 9 -4 15Z" fill={paint.yellow} />
+    </At>
+  );
+}
