@@ -17,5 +17,7 @@ export interface PushReply {
 export interface PullPage extends Patch {
   cursor: string;
   more: boolean;
+  /** How much of this download is in, from 0 to 1. Present while there is more. */
+  progress?: number;
   now: Instant;
 }

@@ -1,0 +1,13 @@
+import { readReleaseSettings, SettingsError } from './common/settings';
+import { smtpMailSender } from './messaging/smtp';
+import { start } from './start';
+
+async function main(): Promise<void> {
+  const { SMTP_URL, MAIL_FROM } = readReleaseSettings();
+  await start({ mail: smtpMailSender(SMTP_URL, MAIL_FROM) });
+}
+
+main().catch((error: unknown) => {
+  console.error(error instanceof SettingsError ? error.message : error);
+  process.exit(1);
+});

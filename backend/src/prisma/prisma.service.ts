@@ -1,0 +1,46 @@
+import { hash } from 'node:crypto';
+import { Inject, Injectable, Logger, type OnApplicationShutdown } from '@nestjs/common';
+import { PrismaPg } from '@prisma/adapter-pg';
+import { Pool } from 'pg';
+import { describeFailure } from '../common/logging';
+import { settingsConfig, type Settings } from '../common/settings';
+import { PrismaClient } from '../generated/prisma/client';
+
+const CONNECTION_WAIT_MS = 10_000;
+/** Room for a change that rewrites ten years of rows. It also frees the locks of a server that has vanished. */
+const TRANSACTION_MS = 120_000;
+
+function openPool(connectionString: string): Pool {
+  const pool = new Pool({
+    connectionString,
+    connectionTimeoutMillis: CONNECTION_WAIT_MS,
+    idle_in_transaction_session_timeout: TRANSACTION_MS,
+    idleTimeoutMillis: 60_000,
+    // A connection keeps every statement that it has prepared.
+    maxLifetimeSeconds: 600,
+    keepAlive: true,
+    // Prisma sends times without a zone, and compiling a short query takes longer than running it.
+    options: '-c TimeZone=UTC -c jit=off',
+  });
+  const logger = new Logger('Database');
+  return pool.on('error', (error) => logger.warn({ msg: 'A connection was lost', failure: describeFailure(error) }));
+}
+
+@Injectable()
+export class PrismaService extends PrismaClient implements OnApplicationShutdown {
+  readonly pool: Pool;
+
+  constructor(@Inject(settingsConfig.KEY) { DATABASE_URL }: Pick<Settings, 'DATABASE_URL'>) {
+    const pool = openPool(DATABASE_URL);
+    super({
+      adapter: new PrismaPg(pool, { statementNameGenerator: ({ sql }) => hash('sha256', sql, 'base64url') }),
+      transactionOptions: { maxWait: CONNECTION_WAIT_MS, timeout: TRANSACTION_MS },
+    });
+    this.pool = pool;
+  }
+
+  async onApplicationShutdown(): Promise<void> {
+    await this.$disconnect();
+    await this.pool.end();
+  }
+}
