@@ -1,13 +1,9 @@
 module.exports = {
   testEnvironment: 'node',
-  testEnvironmentOptions: { customExportConditions: ['paintjar-source', 'node'] },
+  // "umd" picks the one build of d3-delaunay that is not an ES module, which Jest cannot require.
+  testEnvironmentOptions: { customExportConditions: ['paintjar-source', 'node', 'umd'] },
   roots: ['<rootDir>/src', '<rootDir>/test'],
-  transform: {
-    '\\.ts$': 'ts-jest',
-    // d3-delaunay and what it imports ship only as ES modules, which Node can require but Jest cannot.
-    '\\.js$': ['ts-jest', { tsconfig: { allowJs: true, module: 'commonjs', isolatedModules: true } }],
-  },
-  transformIgnorePatterns: ['/node_modules/(?!(d3-delaunay|delaunator|robust-predicates)/)'],
+  transform: { '\\.ts$': 'ts-jest' },
   // Looking up a global is slow in Jest's sandbox, and painting calls Math for every pixel.
   sandboxInjectedGlobals: ['Math'],
   testTimeout: 60_000,

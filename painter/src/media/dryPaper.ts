@@ -46,17 +46,22 @@ export class DryPaper {
     const { sheet, tooth, drift } = this;
     const patch = texturePatch(this.random);
     const isOutline = path.length > STROKE_POINTS;
-    traceStroke(path, radius, (pixel, across, along, x, y) => {
-      const inside = within ? within.at(x, y) : 1;
-      if (inside < 0.02) return;
-      const texel = y * TEXTURE_WIDTH + x;
-      const contact = isOutline ? 1 : Math.min(1, 0.45 + Math.min(along, 1 - along) * 5);
-      const sway = drift[texel + patch];
-      const onPage = smoothstep(14, 26, distanceToBorder(x, y) + sway * 9);
-      const force = pressure * (contact - across * across * across * across) * (1 + 0.22 * sway) * onPage;
-      const bite = smoothstep(-0.16, 0.24, force - 0.5 - tooth[texel] * 0.36 - tooth[texel + patch] * 0.16);
-      coat(sheet, pixel, colour, bite * Math.min(1, force * 4) * inside * opacity);
-    });
+    traceStroke(
+      path,
+      radius,
+      (pixel, across, along, x, y) => {
+        const inside = within ? within.at(x, y) : 1;
+        if (inside < 0.02) return;
+        const texel = y * TEXTURE_WIDTH + x;
+        const contact = isOutline ? 1 : Math.min(1, 0.45 + Math.min(along, 1 - along) * 5);
+        const sway = drift[texel + patch];
+        const onPage = smoothstep(14, 26, distanceToBorder(x, y) + sway * 9);
+        const force = pressure * (contact - across * across * across * across) * (1 + 0.22 * sway) * onPage;
+        const bite = smoothstep(-0.16, 0.24, force - 0.5 - tooth[texel] * 0.36 - tooth[texel + patch] * 0.16);
+        coat(sheet, pixel, colour, bite * Math.min(1, force * 4) * inside * opacity);
+      },
+      within,
+    );
   }
 
   /** Colours in with wrist-sized patches of back-and-forth strokes. */

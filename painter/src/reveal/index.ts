@@ -1,7 +1,7 @@
 import type { RevealLayout } from '@paintjar/core';
 import { seededRandom } from '../geometry';
 import type { Subject } from '../stage';
-import { shapeDabs } from './dabs';
+import { shapeDabs, tangledEdges } from './dabs';
 import { buildMesh } from './mesh';
 import { paintingOrders } from './order';
 
@@ -12,6 +12,8 @@ export function layOutReveal(subjects: readonly Subject[], seed: string): Reveal
   const mesh = buildMesh(random);
   // Shaping needs to know which dabs come first, and moves them, so the final orders are planned afterwards.
   shapeDabs(mesh, paintingOrders(mesh.cells, subjects, ORDER_COUNT, random), random);
+  if (tangledEdges(mesh).length > 0) return layOutReveal(subjects, `${seed} again`);
+
   const { corners, edges, cells } = mesh;
   return {
     corners,

@@ -47,20 +47,20 @@ function scan(points: readonly Point[], { x: left, y: top, width, height }: Box)
 
 /** How much of each pixel one shape covers, within its box and some padding. */
 export class Mask implements Box {
-  readonly x: number = 0;
-  readonly y: number = 0;
-  readonly width: number = 0;
-  readonly height: number = 0;
+  readonly x: number;
+  readonly y: number;
+  readonly width: number;
+  readonly height: number;
   cover: Float32Array;
 
   constructor(shape: Pick<Shape, 'points' | 'within' | 'holes'>, padding = 2, bend: Bend = (points) => points) {
     const points = bend(shape.points);
     const own = boundsOf(points);
     const limit = shape.within?.box ?? own;
-    this.x = clamp(Math.floor(Math.max(own.x, limit.x) - padding), 0, WIDTH - 1);
-    this.y = clamp(Math.floor(Math.max(own.y, limit.y) - padding), 0, HEIGHT - 1);
-    this.width = clamp(Math.ceil(Math.min(own.right, limit.right) + padding), this.x + 1, WIDTH) - this.x;
-    this.height = clamp(Math.ceil(Math.min(own.bottom, limit.bottom) + padding), this.y + 1, HEIGHT) - this.y;
+    this.x = clamp(Math.floor(Math.max(own.x, limit.x) - padding), 0, WIDTH - 1) | 0;
+    this.y = clamp(Math.floor(Math.max(own.y, limit.y) - padding), 0, HEIGHT - 1) | 0;
+    this.width = (clamp(Math.ceil(Math.min(own.right, limit.right) + padding), this.x + 1, WIDTH) - this.x) | 0;
+    this.height = (clamp(Math.ceil(Math.min(own.bottom, limit.bottom) + padding), this.y + 1, HEIGHT) - this.y) | 0;
     const cover = scan(points, this);
     if (shape.within) {
       const parent = scan(bend(shape.within.points), this);

@@ -42,8 +42,8 @@ export function appleTree(stage: Stage): void {
   );
   stage.shade('M1230 200 C1226 400 1232 640 1250 810 L1320 810 1320 200 Z', trunk, 0.4);
   for (let i = 0; i < 9; i++) {
-    const x = random(1208, 1250),
-      y = 400 + i * 36;
+    const x = random(1208, 1250);
+    const y = 400 + i * 36;
     stage.line(`M${x} ${y} Q${x + 4} ${y + 20} ${x} ${y + 46}`, [1, 3, 1], 'wood-2.5', { within: trunk, fine: true });
   }
   for (const [x, y, radiusX, radiusY, tone] of [
@@ -54,8 +54,8 @@ export function appleTree(stage: Stage): void {
   ]) {
     stage.fill(puff(stage, x, y, radiusX, radiusY, 11), [`leaf+${tone + 1.5}`, `leaf+${tone * 0.3}`], { bare: true });
     for (let i = 0; i < 34; i++) {
-      const angle = i * 2.4,
-        reach = Math.sqrt((i + 0.5) / 34) * 1.04;
+      const angle = i * 2.4;
+      const reach = Math.sqrt((i + 0.5) / 34) * 1.04;
       leaf(
         stage,
         x + Math.cos(angle) * radiusX * reach,
@@ -92,26 +92,28 @@ export function lane(stage: Stage): void {
     ['sand+0.6', 'sand-0.5'],
     { brush: -0.15, land: true },
   );
-  for (let i = 0; i < 50; i++)
+  for (let i = 0; i < 50; i++) {
     stage.oval(random(0, 1000), random(740, 940), random(3, 7), random(2, 3.4), random.pick(['sand-2', 'sand-3']), {
       within: path,
       fine: true,
     });
-  for (let i = 0; i < 56; i++) {
-    const x = random(300, 1270),
-      y = random(Math.max(770, 972 - x * 0.15), 960);
-    i % 3
-      ? tuft(stage, x, y, random(16, 28), random.pick(['leaf-1', 'field']))
-      : flower(stage, x, y, 8, random.pick(['white', 'gold']));
   }
-  for (const rail of [0, 22])
+  for (let i = 0; i < 56; i++) {
+    const x = random(300, 1270);
+    const y = random(Math.max(770, 972 - x * 0.15), 960);
+    if (i % 3) tuft(stage, x, y, random(16, 28), random.pick(['leaf-1', 'field']));
+    else flower(stage, x, y, 8, random.pick(['white', 'gold']));
+  }
+  for (const rail of [0, 22]) {
     stage.line(`M96 ${756 + rail} Q210 ${742 + rail} 326 ${728 + rail * 0.85}`, 7, 'wood+2.5');
-  for (let x = 110; x < 330; x += 50)
+  }
+  for (let x = 110; x < 330; x += 50) {
     stage.line(`M${x} ${812 - x * 0.13} L${x + random(-4, 4)} ${752 - x * 0.11}`, 9, 'wood+2');
-  for (let x = 20; x < 350; x += random(14, 36))
-    random() < 0.65
-      ? tuft(stage, x, random(814, 836) - x * 0.13, random(16, 30), random.pick(['leaf', 'leaf+1']))
-      : flower(stage, x, random(800, 824) - x * 0.13, 7, 'pink');
+  }
+  for (let x = 20; x < 350; x += random(14, 36)) {
+    if (random() < 0.65) tuft(stage, x, random(814, 836) - x * 0.13, random(16, 30), random.pick(['leaf', 'leaf+1']));
+    else flower(stage, x, random(800, 824) - x * 0.13, 7, 'pink');
+  }
 }
 
 export function verge(stage: Stage): void {
@@ -120,8 +122,9 @@ export function verge(stage: Stage): void {
     [90, 170, 0.45, 'leaf'],
     [1270, 170, -0.3, 'deep'],
     [1200, 115, -0.6, 'deep+1'],
-  ] as const)
+  ] as const) {
     frond(stage, x, 985, length, turn, role);
+  }
   for (const [x, y, size, role] of [
     [128, 858, 24, 'hero+1'],
     [196, 900, 21, 'white'],
@@ -130,6 +133,7 @@ export function verge(stage: Stage): void {
     [916, 858, 19, 'pink'],
     [968, 902, 23, 'hero+1'],
     [776, 912, 16, 'gold'],
-  ] as const)
+  ] as const) {
     flower(stage, x, y, size, role, 90);
+  }
 }

@@ -50,7 +50,7 @@ export function fox(stage: Stage): void {
   stage.fill('M-52 -140 L10 -140 C12 -110 -2 -80 -22 -58 C-44 -76 -56 -104 -52 -140 Z', 'white', { within: body });
   stage.line('M46 -62 C22 -66 10 -40 18 -14', [1, 3, 2], 'fur-3');
   stage.fill('M8 1 C6 -14 28 -16 46 -8 Q50 0 42 1 Z', 'wood-2.5');
-  for (const x of [-36, -8])
+  for (const x of [-36, -8]) {
     stage.at(x, 0, {}, () =>
       stage.fill(
         'M-11 -66 C-9 -44 -7 -26 -7 -13 C-20 -12 -20 2 -10 2 L4 2 C9 -2 8 -30 13 -62 Q0 -52 -11 -66 Z',
@@ -58,13 +58,15 @@ export function fox(stage: Stage): void {
         { bare: true },
       ),
     );
+  }
   stage.at(-14, -164, { turn: 0.14 }, () => {
-    for (const flip of [false, true])
+    for (const flip of [false, true]) {
       stage.at(0, 0, { flip }, () => {
         const ear = stage.fill('M8 -34 C18 -58 34 -76 50 -84 C60 -60 58 -34 48 -12 Z', 'fur-0.4');
         stage.dot(52, -88, 22, 'ink+1', { within: ear });
         stage.fill('M22 -32 Q30 -52 43 -61 Q49 -42 43 -22 Z', 'cream', { bare: true });
       });
+    }
     const head = stage.fill(
       'M0 -44 C28 -44 48 -28 54 -8 C58 2 64 8 72 12 C52 34 16 42 -12 46 C-34 40 -58 30 -72 10 C-62 6 -57 0 -54 -8 C-48 -28 -28 -44 0 -44 Z',
       ['fur+1', 'fur'],

@@ -4,8 +4,8 @@ import { FINE, eye, flower, leaf, mouse, puff } from '../props';
 
 // New enamel: a darker underside and one short glint.
 function tube(stage: Stage, path: Path, width: number | readonly number[]): void {
-  const spine = pointsOf(path),
-    body = stage.line(spine, width, 'hero');
+  const spine = pointsOf(path);
+  const body = stage.line(spine, width, 'hero');
   stage.line(
     spine.map(([x, y]) => [x - 1, y + 7]),
     7,
@@ -21,12 +21,13 @@ function tube(stage: Stage, path: Path, width: number | readonly number[]): void
 }
 
 function wheel(stage: Stage, x: number, from: number, to: number): void {
-  for (let offset = 0; offset < 14; offset++)
+  for (let offset = 0; offset < 14; offset++) {
     stage.line(
       `M${x} -105 L${x + 90 * Math.cos((offset * TAU) / 14 + 0.1)} ${-105 + 90 * Math.sin((offset * TAU) / 14 + 0.1)}`,
       1.8,
       'ink+3',
     );
+  }
   stage.line(arc(x, -105, 89), 9, 'white', { bare: true });
   stage.line(arc(x, -105, 84), 1.5, 'ink+3');
   stage.line(arc(x, -105, 99), 14, 'ink+0.6', { bare: true });
@@ -68,8 +69,9 @@ function rabbitHead(stage: Stage): void {
     [-36, -30],
     [-12, -46],
     [18, -48],
-  ])
+  ]) {
     stage.dot(x, y, 5.5, 'white', { within: helmet, bare: true });
+  }
   stage.line('M-30 -13 Q-28 24 -8 44', 3, 'teal-2');
   stage.oval(4, 17, 13, 10, 'pink', { veil: 0.85, wet: true });
   eye(stage, 20, -6, 7.6);
@@ -96,8 +98,9 @@ function rabbit(stage: Stage): void {
     ['gold+0.7', 'gold-0.3'],
     { brush: 0.3 },
   );
-  for (const y of [-312, -338, -364])
+  for (const y of [-312, -338, -364]) {
     stage.line(`M-120 ${y - 4} Q-50 ${y - 8} 20 ${y + 24}`, 10, 'white', { within: jumper, bare: true });
+  }
   stage.line('M105 -310 Q96 -322 50 -312', 10, 'ink+4');
   stage.line('M72 -316 L44 -311', 14, 'wood-1');
   stage.line('M-30 -364 Q-2 -322 48 -320', [33, 27, 23], 'gold');
@@ -113,22 +116,26 @@ function flowerBasket(stage: Stage): void {
     [166, 0],
     [196, 0.7],
     [204, 1.3],
-  ])
+  ]) {
     leaf(stage, x, -314, 52, turn, 'leaf');
+  }
   for (const [x, y, role] of [
     [142, -334, 'pink'],
     [198, -338, 'gold'],
     [170, -352, 'white'],
     [172, -324, 'plum'],
-  ] as const)
+  ] as const) {
     flower(stage, x, y, 18, role);
+  }
   const basket = stage.fill('M122 -314 L218 -314 C216 -284 210 -262 202 -250 L140 -250 C130 -264 124 -286 122 -314 Z', [
     'sand-1.5',
     'sand-3',
   ]);
-  for (let row = 0; row < 4; row++)
-    for (let x = 122 + (row % 2) * 11; x < 216; x += 22)
+  for (let row = 0; row < 4; row++) {
+    for (let x = 122 + (row % 2) * 11; x < 216; x += 22) {
       stage.line(`M${x} ${-299 + row * 13} L${x + 11} ${-299 + row * 13}`, 3.5, 'wood', { within: basket, fine: true });
+    }
+  }
   stage.line('M120 -314 L220 -314', 9, 'wood+1');
 }
 
@@ -154,8 +161,9 @@ export function bicycle(stage: Stage): void {
     ['M-20 -95 Q60 -150 123 -232', 17],
     ['M-55 -198 Q40 -204 116 -260', 15],
     ['M113 -272 L140 -172 Q152 -122 175 -105', [18, 15, 10]],
-  ] as const)
+  ] as const) {
     tube(stage, path, width);
+  }
   for (const x of [-165, 175]) {
     stage.dot(x, -105, 13, 'gold');
     stage.dot(x, -105, 4.5, 'ink');

@@ -20,18 +20,20 @@ export function frond(stage: Stage, x: number, y: number, length: number, turn: 
   stage.at(x, y, { size: length / 160, turn, flip: turn < 0 }, () => {
     const stem = pointsOf('M0 0 Q-8 -80 16 -140');
     stage.line(stem, [5, 2.5], role);
-    for (let i = 1; i <= 5; i++)
-      for (const side of [-1, 1])
+    for (let i = 1; i <= 5; i++) {
+      for (const side of [-1, 1]) {
         leaf(stage, ...stem[Math.floor((stem.length * i) / 5.6)], 52 - i * 4, side * 0.95 + i * 0.06, role);
+      }
+    }
     leaf(stage, 15, -136, 36, 0.4, role);
   });
 }
 
 export function tuft(stage: Stage, x: number, y: number, length: number, role: string, blades = 3): void {
   for (let i = 0; i < blades; i++) {
-    const lean = (i / (blades - 1) - 0.45) * length * stage.random(0.8, 1.3),
-      height = length * stage.random(0.7, 1.1),
-      rootX = x + lean * 0.2;
+    const lean = (i / (blades - 1) - 0.45) * length * stage.random(0.8, 1.3);
+    const height = length * stage.random(0.7, 1.1);
+    const rootX = x + lean * 0.2;
     stage.line(
       `M${rootX} ${y} Q${rootX + lean * 0.15} ${y - height * 0.65} ${rootX + lean} ${y - height}`,
       [2 + length / 18, 1.6 + length / 24, 0.6],
@@ -46,8 +48,8 @@ export function flower(stage: Stage, x: number, y: number, radius: number, role:
     stage.line(`M${x} ${y} Q${x - 7} ${y + stalk / 2} ${x + 2} ${y + stalk}`, 3, 'deep+1');
     leaf(stage, x - 1, y + stalk * 0.8, stalk * 0.45, 0.8, 'leaf');
   }
-  const turn = stage.random(0, TAU),
-    petals = role === 'white' ? 4 : 2.5;
+  const turn = stage.random(0, TAU);
+  const petals = role === 'white' ? 4 : 2.5;
   const head = Array.from({ length: 80 }, (_, i): Point => {
     const angle = (i / 80) * TAU;
     const reach = radius * (0.45 + 0.55 * Math.abs(Math.sin(angle * petals)) ** 0.6);

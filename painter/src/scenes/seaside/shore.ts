@@ -3,10 +3,10 @@ import type { Stage } from '../../stage';
 import { FINE, flower, frond, house, land, puff, tree, tuft } from '../props';
 
 function boulder(stage: Stage, x: number, y: number, size: number): void {
-  const left = stage.random(-30, -14),
-    right = stage.random(10, 28),
-    top = stage.random(-54, -42),
-    tone = stage.random.pick(['rock+0.5', 'rock+1.2', 'rock+2']);
+  const left = stage.random(-30, -14);
+  const right = stage.random(10, 28);
+  const top = stage.random(-54, -42);
+  const tone = stage.random.pick(['rock+0.5', 'rock+1.2', 'rock+2']);
   stage.at(x, y, { size }, () => {
     const stone = stage.fill(
       `M-46 12 Q-48 -14 ${left - 8} ${top + 12} Q${left} ${top} ${left + 12} ${top} L${right} ${top + 5} Q44 -28 48 12 Q0 18 -46 12 Z`,
@@ -52,15 +52,15 @@ export function surf(stage: Stage): void {
 }
 
 export function headland(stage: Stage): void {
-  const foot = 700;
-  stage.fill(
-    `M742 560 C716 600 700 650 690 ${foot - 8} C800 ${foot + 16} 1100 ${foot + 30} 1300 ${foot + 30} L1300 520 Z`,
-    ['rock-2.5', 'rock-1'],
-    { brush: 1.8, land: true },
-  );
-  for (let y = 668; y < foot + 50; y += 52)
-    for (let x = 760 - (y - 668) * 0.2; x < 1330; x += stage.random(84, 140))
+  stage.fill('M742 560 C716 600 700 650 690 692 C800 716 1100 730 1300 730 L1300 520 Z', ['rock-2.5', 'rock-1'], {
+    brush: 1.8,
+    land: true,
+  });
+  for (let y = 668; y < 750; y += 52) {
+    for (let x = 760 - (y - 668) * 0.2; x < 1330; x += stage.random(84, 140)) {
       boulder(stage, x, y + stage.random(-8, 8), y < 670 ? stage.random(1.3, 1.7) : stage.random(0.8, 1.25));
+    }
+  }
   const turf = stage.fill(
     'M722 576 C740 530 830 508 940 504 C1080 496 1180 470 1300 484 L1300 622 C1260 640 1220 630 1196 614 C1150 636 1090 630 1062 610 C1020 628 960 624 934 604 C890 618 846 610 826 592 C790 602 764 594 756 580 Q736 588 722 576 Z',
     ['field', 'grass', 'grass-1'],
@@ -71,19 +71,21 @@ export function headland(stage: Stage): void {
   house(stage, 1110, 556, 1.45, 'white', 'blue');
   stage.fill(puff(stage, 1206, 552, 30, 16, 8), ['leaf+1', 'leaf-1']);
   for (let i = 0; i < 22; i++) {
-    const x = stage.random(780, 1270),
-      y = stage.random(574, 596);
-    i % 2 ? tuft(stage, x, y, 13, 'leaf') : flower(stage, x, y, 6, stage.random.pick(['white', 'pink']));
+    const x = stage.random(780, 1270);
+    const y = stage.random(574, 596);
+    if (i % 2) tuft(stage, x, y, 13, 'leaf');
+    else flower(stage, x, y, 6, stage.random.pick(['white', 'pink']));
   }
 }
 
 export function bunting(stage: Stage): void {
   const cord = pointsOf('M972 226 Q1040 400 1146 436');
   stage.line(cord, 2, 'ink');
-  for (let i = 0; i < 7; i++)
+  for (let i = 0; i < 7; i++) {
     stage.at(...cord[8 + i * 12], { turn: 0.85 - i * 0.09 }, () =>
       stage.fill('M-11 0 L11 0 0 27 Z', ['gold', 'teal', 'pink-1'][i % 3]),
     );
+  }
 }
 
 export function beach(stage: Stage): void {
@@ -100,11 +102,12 @@ export function beach(stage: Stage): void {
   );
   const sand = land(stage, shore, ['sand+0.4', 'sand', 'sand-0.7'], { to: 980, brush: -0.1 });
   stage.line(shore, [30, 50, 26, 44, 20], 'sand-1.5', { within: sand, veil: 0.55 });
-  for (let i = 0; i < 90; i++)
+  for (let i = 0; i < 90; i++) {
     stage.dot(random(0, 1280), random(770, 950), random(1.2, 2.8), random.pick(['sand-3', 'sand-2', 'white']), {
       within: sand,
       fine: true,
     });
+  }
 }
 
 export function sandcastle(stage: Stage): void {
@@ -140,16 +143,18 @@ export function sandcastle(stage: Stage): void {
 
 export function shells(stage: Stage): void {
   stage.fill(star(556, 880, 35, 5, 0.46, 0.3), ['fur+1.5', 'fur']);
-  for (let offset = 0; offset < 5; offset++)
+  for (let offset = 0; offset < 5; offset++) {
     stage.dot(556 + 15 * Math.sin(0.3 + offset * 1.257), 880 - 15 * Math.cos(0.3 + offset * 1.257), 2.4, 'white', FINE);
+  }
   for (const [x, y, turn, role] of [
     [968, 884, 0.4, 'pink'],
     [1040, 812, -0.4, 'plum+3'],
-  ] as const)
+  ] as const) {
     stage.at(x, y, { turn }, () => {
       stage.fill('M-8 16 L-6 10 C-34 -4 -24 -20 -14 -19 C-10 -28 10 -28 14 -19 C24 -20 34 -4 6 10 L8 16 Z', role);
       for (const offset of [-14, 0, 14]) stage.line(`M${offset / 6} 8 L${offset} -17`, 1.8, 'pink-2', FINE);
     });
+  }
 }
 
 export function duneGrass(stage: Stage): void {
@@ -163,6 +168,7 @@ export function duneGrass(stage: Stage): void {
     [1212, 872],
     [1096, 896],
     [66, 868],
-  ])
+  ]) {
     flower(stage, x, y, 19, 'pink', 100);
+  }
 }

@@ -5,21 +5,23 @@ export function lighthouse(stage: Stage): void {
   const tower = stage.fill('M-76 0 C-62 -100 -52 -200 -46 -300 L46 -300 C52 -200 62 -100 76 0 Q0 18 -76 0 Z', 'white', {
     brush: 0.1,
   });
-  for (const y of [-62, -172, -278])
+  for (const y of [-62, -172, -278]) {
     stage.fill(
       `M-90 ${y - 6} Q0 ${y + 18} 90 ${y - 16} L90 ${y + (y > -70 ? 90 : 40)} Q0 ${y + 74} -90 ${y + (y > -70 ? 90 : 50)} Z`,
       ['hero+0.5', 'hero-0.3'],
       { within: tower, brush: -0.1 },
     );
+  }
   stage.shade('M-60 -304 L-60 -282 Q-10 -272 18 -274 C22 -180 28 -90 36 20 L100 20 100 -304 Z', tower, 0.42);
   stage.fill('M-28 9 L-28 -30 C-28 -60 16 -60 16 -30 L16 9 Z', 'white');
   stage.fill('M-22 9 L-22 -29 C-22 -52 10 -52 10 -29 L10 9 Z', 'blue-1');
   stage.dot(3, -16, 2.6, 'gold');
-  for (const y of [-128, -232])
+  for (const y of [-128, -232]) {
     stage.at(-5, y, {}, () => {
       stage.fill('M-15 12 L-15 -14 C-15 -34 15 -34 15 -14 L15 12 Z', 'white');
       stage.fill('M-10 7 L-10 -13 C-10 -27 10 -27 10 -13 L10 7 Z', 'window');
     });
+  }
   stage.fill('M-37 -312 L-39 -388 39 -388 37 -312 Z', ['lamp', 'gold'], { lit: true });
   stage.oval(0, -358, 14, 18, 'white', { lit: true, bare: true });
   for (const x of [-38, -19, 19, 38]) stage.line(`M${x} -314 L${x} -388`, 3.5, 'blue-2');
@@ -60,8 +62,9 @@ export function whale(stage: Stage): void {
     [122, -130, -0.4],
     [14, -204, 2.6],
     [100, -202, 3.8],
-  ])
+  ]) {
     stage.at(x, y, { turn }, () => stage.fill('M0 -10 C10 4 5 8 0 8 C-5 8 -10 4 0 -10 Z', 'foam'));
+  }
   const body = stage.fill(
     'M136 -10 C142 -66 100 -108 36 -108 C-36 -108 -66 -56 -106 -40 C-132 -31 -148 -48 -150 -78 C-126 -80 -106 -100 -106 -128 C-132 -128 -153 -118 -162 -100 C-175 -118 -200 -123 -222 -116 C-216 -92 -197 -78 -175 -77 C-182 -30 -160 8 -122 22 L128 22 Z',
     ['whale+1', 'whale-0.7'],
@@ -71,13 +74,14 @@ export function whale(stage: Stage): void {
     within: body,
     whole: true,
   });
-  for (const offset of [0, 1, 2])
+  for (const offset of [0, 1, 2]) {
     stage.line(
       `M134 ${-22 + offset * 13} Q${86 - offset * 4} ${2 + offset * 17} ${30 - offset * 24} ${-8 + offset * 15}`,
       [1, 2.4, 1],
       'whale+3.5',
       { within: belly },
     );
+  }
   stage.line('M135 -37 C110 -23 78 -20 53 -35', [2.5, 4, 3], 'ink');
   stage.line('M49 -30 Q50 -37 57 -40', 3, 'ink');
   stage.line('M62 -94 Q96 -86 112 -64', [2, 7, 2], 'whale+3.5', { bare: true });
@@ -87,8 +91,9 @@ export function whale(stage: Stage): void {
     [-6, -66, 3],
     [-42, -56, 3.5],
     [12, -92, 3],
-  ])
+  ]) {
     stage.dot(x, y, radius, 'whale+3', FINE);
+  }
   stage.oval(32, -38, 12, 8, 'pink', { veil: 0.85, wet: true });
   stage.dot(52, -60, 12, 'white');
   eye(stage, 54, -60, 8);
@@ -96,10 +101,11 @@ export function whale(stage: Stage): void {
 }
 
 export function crab(stage: Stage): void {
-  for (const flip of [false, true])
+  for (const flip of [false, true]) {
     stage.at(0, 0, { flip }, () => {
-      for (const path of ['M46 2 Q84 -8 96 26', 'M44 12 Q74 12 78 42', 'M34 22 Q56 28 56 50'])
+      for (const path of ['M46 2 Q84 -8 96 26', 'M44 12 Q74 12 78 42', 'M34 22 Q56 28 56 50']) {
         stage.line(path, [11, 9, 3], 'hero-0.8');
+      }
       stage.at(44, -14, { turn: flip ? 0.25 : -0.12 }, () => {
         stage.line('M0 0 Q34 -6 38 -36', [12, 11], 'hero-0.5');
         stage.fill('M38 -28 C10 -32 8 -70 28 -84 C28 -70 32 -60 39 -54 C48 -62 50 -74 48 -90 C76 -74 70 -30 38 -28 Z', [
@@ -109,6 +115,7 @@ export function crab(stage: Stage): void {
       });
       stage.line('M16 -30 L20 -54', 8, 'hero');
     });
+  }
   const shell = stage.fill('M-62 -4 C-56 -48 56 -48 62 -4 C58 44 -58 44 -62 -4 Z', ['hero+1.6', 'hero'], {
     whole: true,
   });
