@@ -1,10 +1,12 @@
+import { cn } from '@gluestack-ui/utils/nativewind-utils';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { weekdayName } from '../../i18n';
 import { Chip } from './Chip';
 import { Field, type FieldProps } from './Field';
 
 const WEEK = [1, 2, 3, 4, 5, 6, 7];
+const WIDTH_FOR_ONE_ROW = 372;
 
 type WeekdayPickerProps = FieldProps &
   (
@@ -15,6 +17,8 @@ type WeekdayPickerProps = FieldProps &
 /** Monday is 1. */
 export function WeekdayPicker(props: WeekdayPickerProps): ReactElement {
   const { label, hint, error, className, multiple } = props;
+  const { width, fontScale } = useWindowDimensions();
+  const oneRow = width / fontScale >= WIDTH_FOR_ONE_ROW;
   const chosen = props.multiple ? props.value : [props.value];
 
   function choose(weekday: number): void {
@@ -33,7 +37,7 @@ export function WeekdayPicker(props: WeekdayPickerProps): ReactElement {
             aria-label={weekdayName(day)}
             selected={chosen.includes(day)}
             onPress={() => choose(day)}
-            className="max-w-20 grow rounded-xl px-1"
+            className={cn('rounded-xl px-1', oneRow ? 'grow' : 'min-w-[23.5%]')}
           />
         ))}
       </View>
