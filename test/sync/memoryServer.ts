@@ -45,7 +45,7 @@ export class MemoryServer {
       return { results };
     });
 
-  pull = (since: string): Promise<PullPage & { progress: number }> =>
+  pull = (since: string): Promise<PullPage> =>
     this.turn.runExclusive(() => {
       let version = Number.parseInt(since);
       if (this.cursorAt(version) !== since) throw new ApiError('cursorGone', 410);

@@ -25,9 +25,18 @@ export function authHeaders(): { Authorization?: string } {
   return credentials ? { Authorization: `Bearer ${credentials.token}` } : {};
 }
 
+/** A call that asked for an image gets its error's body as bytes too. A proxy's error page has no code. */
+function codeIn(body: unknown): string {
+  try {
+    return errorBody.parse(body instanceof ArrayBuffer ? JSON.parse(new TextDecoder().decode(body)) : body).code;
+  } catch {
+    return 'serverFailed';
+  }
+}
+
 function toApiError(error: AxiosError): ApiError {
   const { response, code } = error;
-  if (response) return new ApiError(errorBody.safeParse(response.data).data?.code ?? 'serverFailed', response.status);
+  if (response) return new ApiError(codeIn(response.data), response.status);
   if (isCancel(error)) return new ApiError('cancelled');
   return new ApiError(code === 'ETIMEDOUT' ? 'timedOut' : 'offline');
 }

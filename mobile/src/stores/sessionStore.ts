@@ -101,6 +101,9 @@ export function restoreSession(): Promise<void> {
 export function signIn({ token, userId, email }: Account & { token: string }): Promise<void> {
   return turn.runExclusive(async () => {
     const account = { userId, email };
+    const earlier = useSession.getState().account;
+    // An address gets a new user only after its account was deleted.
+    if (earlier?.email === email && earlier.userId !== userId) await leave(null);
     await services().device.secrets.set(secretKey(userId, 'token'), token);
     await store({ account, endedBecause: null });
     await enter(account, token);

@@ -24,6 +24,7 @@ export class FamilySync {
   private life: 'opening' | 'unreadable' | 'open' | 'closed' = 'opening';
   private failure?: Exclude<SyncStatus, 'synced' | 'sending'>;
   private hasPulled = false;
+  private mustReload = false;
   private isOnline = true;
   private downloadProgress = 0;
   private lastFamily = CLOSED_FAMILY;
@@ -81,9 +82,10 @@ export class FamilySync {
   }
 
   setOnline(isOnline: boolean): void {
+    const mayHelp = isOnline && (!this.isOnline || this.failure !== undefined);
     this.isOnline = isOnline;
     this.report();
-    if (isOnline) this.scheduler.wake();
+    if (mayHelp) this.scheduler.wake();
   }
 
   setForeground(isInForeground: boolean): void {
@@ -105,7 +107,12 @@ export class FamilySync {
     within?: readonly string[],
     options?: HistoryOptions<T>,
   ): Promise<RowOf[T][]> {
-    return this.parts().replica.history(table, within, options);
+    try {
+      return await this.parts().replica.history(table, within, options);
+    } catch (error) {
+      this.noteFault(error);
+      throw error;
+    }
   }
 
   async retryAttention(itemId: string): Promise<boolean> {
@@ -136,6 +143,7 @@ export class FamilySync {
       return await work(this.parts().replica);
     } catch (error) {
       if (!(error instanceof StorageError || error instanceof ClosedError)) throw error;
+      this.noteFault(error);
       this.failure = 'storageFailed';
       return whenStorageFails;
     } finally {
@@ -145,7 +153,11 @@ export class FamilySync {
 
   private async syncOnce(): Promise<boolean> {
     try {
-      await this.pushAndPull().catch((error: unknown) => this.reloadAfter(error));
+      await this.pushAndPull().catch((error: unknown) => {
+        if (statusOf(error) !== 410) throw error;
+        this.mustReload = true;
+        return this.pushAndPull();
+      });
       this.hasPulled = true;
       this.failure = undefined;
     } catch (error) {
@@ -161,6 +173,12 @@ export class FamilySync {
 
   private async pushAndPull(): Promise<void> {
     const { pusher, puller } = this.parts();
+    if (this.mustReload) {
+      this.mustReload = false;
+      // A server that was restored from a backup may have lost what it had just applied, so the outbox goes again.
+      pusher.verdicts.clear();
+      await puller.startOver();
+    }
     await pusher.pushAll();
     await puller.pullAll(pusher.verdicts, (progress) => {
       if (this.phase() === 'ready') return;
@@ -171,16 +189,8 @@ export class FamilySync {
     pusher.verdicts.clear();
   }
 
-  /** A server that was restored from a backup may have lost what it had just applied, so the outbox goes again. */
-  private async reloadAfter(error: unknown): Promise<void> {
-    if (statusOf(error) !== 410 && !(error instanceof DamagedError)) throw error;
-    const { pusher, puller } = this.parts();
-    pusher.verdicts.clear();
-    await puller.startOver();
-    await this.pushAndPull();
-  }
-
   private noteFault(error: unknown): void {
+    if (error instanceof DamagedError) this.mustReload = true;
     if (![ApiError, StorageError, ClosedError].some((kind) => error instanceof kind)) this.listener.onFault(error);
   }
 

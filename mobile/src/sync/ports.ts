@@ -4,7 +4,7 @@ import type { KeyValueStore, SecretStore } from '../device/types';
 /** `push` and `pull` reject with an `ApiError`. */
 export interface Transport {
   push(changes: readonly Change[]): Promise<PushReply>;
-  pull(since: string): Promise<PullPage & { progress?: number }>;
+  pull(since: string): Promise<PullPage>;
   isHealthy(): Promise<boolean>;
 }
 

@@ -1,12 +1,4 @@
-import {
-  LIMITS,
-  type FamilyState,
-  type Intent,
-  type Patch,
-  type Refusal,
-  type RowOf,
-  type TableName,
-} from '@paintjar/core';
+import { type FamilyState, type Intent, type Patch, type Refusal, type RowOf, type TableName } from '@paintjar/core';
 import { Mutex } from 'async-mutex';
 import { sortOut, type Verdicts } from './attention';
 import type { Clock } from './clock';
@@ -21,6 +13,8 @@ import type { SnapshotDraft } from './storage/snapshot';
 import type { HistoryOptions, View } from './view';
 
 const REQUEUED_PER_WRITE = 250;
+/** Changes made together are stored as one value. This is room for over a thousand usual ones. */
+const LONGEST_SUBMISSION = 250_000;
 
 export type Submission = Intent & { id?: string };
 export type SubmitProblem = Refusal | { code: 'storageFailed'; details?: undefined };
@@ -61,10 +55,10 @@ export class Replica {
 
   submit(submissions: readonly Submission[], { save }: { save: boolean }): Promise<SubmitResult> {
     return this.turn.runExclusive(async (): Promise<SubmitResult> => {
-      if (submissions.length > LIMITS.changesPerPush) return { ok: false, problem: { code: 'changeInvalid' } };
       if (submissions.some(({ id }) => id && this.holds(id))) return { ok: false, problem: { code: 'idTaken' } };
 
       const intents = submissions.map((intent) => ({ ...intent, id: intent.id ?? this.ports.newId() }));
+      if (JSON.stringify(intents).length > LONGEST_SUBMISSION) return { ok: false, problem: { code: 'changeInvalid' } };
       const stamps = this.clock.stamps(intents.length);
       const changes = toChanges(this.view, intents, stamps);
       const judgement = await judge(this.view, changes, this.ports.userId, stamps.at(-1) ?? this.clock.now());

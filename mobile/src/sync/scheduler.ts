@@ -2,7 +2,7 @@ import type { SyncPorts } from './ports';
 
 const POLL_MS = 5000;
 const FIRST_BACKOFF_MS = 2000;
-const LONGEST_BACKOFF_MS = 60_000;
+const LONGEST_BACKOFF_MS = 30_000;
 
 /** Runs one sync at a time: on request, every five seconds while the app is open, and ever later after failures. */
 export class Scheduler {

@@ -2,7 +2,7 @@ import type { QueuedChange } from '../attention';
 import { numbersIn, type Disk } from './disk';
 import type { PinVault } from './pinVault';
 
-const SEGMENT_ENTRIES = 25;
+const SEGMENT_LENGTH = 8000;
 
 export interface OutboxEntry extends QueuedChange {
   number: number;
@@ -45,7 +45,7 @@ export class Outbox {
   /** Saves all of the changes or none, in one write whose size does not depend on how many are waiting. */
   async append(changes: readonly QueuedChange[]): Promise<void> {
     const added = changes.map(({ change, creates }, at) => ({ number: this.nextNumber + at, change, creates }));
-    const before = this.tail.length + added.length <= SEGMENT_ENTRIES ? this.tail : [];
+    const before = JSON.stringify(this.tail).length < SEGMENT_LENGTH ? this.tail : [];
     const segment = [...before, ...(await this.vault.concealChanges(added))];
     await this.disk.write(nameOf(segment[0].number), segment);
 
