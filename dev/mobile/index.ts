@@ -1,5 +1,8 @@
 import { start } from '@paintjar/mobile/src/start';
 import { devApiUrl } from './apiUrl';
+import { LocalBilling } from './billing/LocalBilling';
 import { loadDevice } from './device';
 
-start({ apiUrl: devApiUrl(), device: loadDevice() });
+const device = loadDevice();
+
+start({ apiUrl: devApiUrl(), device, billing: new LocalBilling(device) });

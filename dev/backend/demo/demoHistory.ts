@@ -14,13 +14,13 @@ import { ChangeLog, hashPin } from './changeLog';
 export const DEMO_PIN = '2468';
 
 const DAYS = 84;
-const LESSONS_DONE = ['coinHunt', 'threeJars', 'playingShop'];
+const LESSONS_DONE = ['meetTheCoins', 'threeJars', 'bestBuy'];
 /** More than is ever owed, so that a payday clears the jar. */
 const EVERYTHING = 1_000_000;
 
 const CHILDREN = [
   {
-    profile: { name: 'Maya', colour: '#7c3aed' },
+    profile: { name: 'Maya', colour: '#7c5cd6' },
     age: 10,
     allowanceMinor: 400,
     chores: [
@@ -29,7 +29,7 @@ const CHILDREN = [
     ],
   },
   {
-    profile: { name: 'Leo', colour: '#0e7490' },
+    profile: { name: 'Leo', colour: '#2bb5ad' },
     age: 7,
     allowanceMinor: 300,
     chores: [
@@ -38,7 +38,7 @@ const CHILDREN = [
     ],
   },
   {
-    profile: { name: 'Zoë', colour: '#db2777' },
+    profile: { name: 'Zoë', colour: '#f2765c' },
     age: 4,
     allowanceMinor: 150,
     chores: [

@@ -1,0 +1,5 @@
+export type ChoreRoutes = {
+  Chores: undefined;
+};
+
+export const choreScreens = {};

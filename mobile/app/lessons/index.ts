@@ -1,0 +1,5 @@
+export type LessonRoutes = {
+  Lessons: undefined;
+};
+
+export const lessonScreens = {};

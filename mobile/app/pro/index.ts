@@ -1,0 +1,7 @@
+import type { ProFeature } from '@paintjar/core';
+
+export type ProRoutes = {
+  Paywall: { feature?: ProFeature } | undefined;
+};
+
+export const proScreens = {};

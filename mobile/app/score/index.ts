@@ -1,0 +1,5 @@
+export type ScoreRoutes = {
+  Score: undefined;
+};
+
+export const scoreScreens = {};

@@ -1,0 +1,6 @@
+export type SettingsRoutes = {
+  Settings: undefined;
+  Attention: undefined;
+};
+
+export const settingsScreens = {};

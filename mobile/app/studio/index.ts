@@ -1,0 +1,5 @@
+export type StudioRoutes = {
+  PaintStudio: { questlineId?: string } | undefined;
+};
+
+export const studioScreens = {};

@@ -1,0 +1,3 @@
+export function KidModeButton(): null {
+  return null;
+}

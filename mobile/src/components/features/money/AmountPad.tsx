@@ -1,0 +1,71 @@
+import type { ReactElement, ReactNode } from 'react';
+import { TextInput, View } from 'react-native';
+import { useMoney } from '../../../hooks/useMoney';
+import { useTranslation } from '../../../i18n';
+import { usePalette } from '../../../theme';
+import { Chip, FieldError, Keypad, Text } from '../../ui';
+
+const QUICK_AMOUNTS = [1, 2, 5, 10];
+/** Currencies without decimals have small units, so pocket money runs in hundreds. */
+const QUICK_AMOUNTS_WHOLE = [100, 200, 500, 1000];
+
+interface AmountPadProps {
+  /** The amount as typed. */
+  value: string;
+  onChange: (text: string) => void;
+  error?: string;
+  label?: string;
+  hasQuickAmounts?: boolean;
+  /** Shown between the amount and the keys. */
+  children?: ReactNode;
+}
+
+/** A large amount over quick amounts and a keypad. The amount is a real field, so pasting and keyboards work too. */
+export function AmountPad({
+  value,
+  onChange,
+  error,
+  label,
+  hasQuickAmounts = true,
+  children,
+}: AmountPadProps): ReactElement {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const money = useMoney();
+  const quickAmounts = money.decimals ? QUICK_AMOUNTS : QUICK_AMOUNTS_WHOLE;
+  return (
+    <View className="gap-3">
+      <View className="items-center">
+        <Text variant="label" tone="soft">{`${label ?? t('common.amount')} · ${money.currency}`}</Text>
+        <TextInput
+          aria-label={label ?? t('common.amount')}
+          aria-invalid={!!error}
+          accessibilityHint={error}
+          value={value}
+          onChangeText={onChange}
+          placeholder={money.text(0)}
+          placeholderTextColor={palette.soft}
+          cursorColor={palette.primary}
+          inputMode="none"
+          maxFontSizeMultiplier={1.2}
+          className="h-14 w-full p-0 text-center text-[40px] font-extrabold text-ink web:outline-none"
+        />
+        {!!error && <FieldError message={error} />}
+      </View>
+      {hasQuickAmounts && (
+        <View className="flex-row flex-wrap gap-2">
+          {quickAmounts.map((major) => (
+            <Chip
+              key={major}
+              label={money.format(major * 10 ** money.decimals)}
+              onPress={() => onChange(String(major))}
+              className="grow px-1"
+            />
+          ))}
+        </View>
+      )}
+      {children}
+      <Keypad value={value} onChange={onChange} decimals={money.decimals} />
+    </View>
+  );
+}

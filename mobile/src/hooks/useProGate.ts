@@ -1,0 +1,39 @@
+import { hasRoomForQuestline, PLAN_ALLOWS, type ProFeature } from '@paintjar/core';
+import { useNavigation } from '@react-navigation/native';
+import { useTier } from '../stores/entitlementStore';
+import { useFamilyStore } from '../stores/familyStore';
+
+let afterPurchase: (() => void) | undefined;
+
+/** The Paywall takes what the parent was about to do when it closes, and runs it if they now have Pro. */
+export function takeInterruptedAction(): (() => void) | undefined {
+  const action = afterPurchase;
+  afterPurchase = undefined;
+  return action;
+}
+
+function interrupt(action: (() => void) | undefined): void {
+  afterPurchase = action;
+}
+
+export interface ProGate {
+  isAllowed: boolean;
+  /** Runs the action if the plan allows it. If not, opens the Paywall and runs it after a purchase. */
+  guard: (action?: () => void) => void;
+}
+
+export function useProGate(feature: ProFeature): ProGate {
+  const navigation = useNavigation();
+  const tier = useTier();
+  const isAllowed = useFamilyStore(({ state }) =>
+    feature === 'activeQuestlines' ? hasRoomForQuestline(state, tier) : PLAN_ALLOWS[tier][feature],
+  );
+  return {
+    isAllowed,
+    guard: (action) => {
+      if (isAllowed) return action?.();
+      interrupt(action);
+      navigation.navigate('Paywall', { feature });
+    },
+  };
+}

@@ -1,0 +1,10 @@
+import { toast } from '../components/ui/toastStore';
+import { problemText } from '../i18n/problemText';
+import { submit, type Submission, type SubmitResult } from './familyStore';
+
+/** For a tap that has no field to show a problem beside: says what went wrong in a toast. */
+export async function submitOrWarn(...intents: Submission[]): Promise<SubmitResult> {
+  const result = await submit(...intents);
+  if (!result.ok) toast({ message: problemText(result.problem), tone: 'danger' });
+  return result;
+}
