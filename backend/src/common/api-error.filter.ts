@@ -1,5 +1,6 @@
 import { Catch, HttpException, Logger, type ArgumentsHost, type ExceptionFilter } from '@nestjs/common';
 import type { Response } from 'express';
+import { isDatabaseOutage } from '../prisma/outage';
 import { ApiError } from './api-error';
 import { describeFailure } from './logging';
 
@@ -14,7 +15,8 @@ function toApiError(error: unknown): ApiError {
   const status = statusOf(error);
   if (status === 404) return new ApiError('notFound');
   if (status === 413) return new ApiError('tooLarge');
-  return new ApiError(status < 500 ? 'invalidRequest' : 'serverError');
+  if (status < 500) return new ApiError('invalidRequest');
+  return new ApiError(isDatabaseOutage(error) ? 'unavailable' : 'serverError');
 }
 
 @Catch()
@@ -23,7 +25,9 @@ export class ApiErrorFilter implements ExceptionFilter {
 
   catch(error: unknown, host: ArgumentsHost): void {
     const { status, code, message, retryAfterSeconds } = toApiError(error);
-    if (code === 'serverError') this.logger.error({ msg: 'A request failed', failure: describeFailure(error) });
+    if (status >= 500 && !(error instanceof ApiError)) {
+      this.logger.error({ msg: 'A request failed', failure: describeFailure(error) });
+    }
 
     const response = host.switchToHttp().getResponse<Response>();
     if (response.headersSent) {
