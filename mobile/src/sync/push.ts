@@ -43,14 +43,13 @@ export class Pusher {
       if (unanswered.length === 0) break;
       await this.push(firstBatch(unanswered, this.mostChanges));
     }
-    this.mostChanges = LIMITS.changesPerPush;
+    this.endSearch();
   }
 
   private async push(batch: readonly OutboxEntry[]): Promise<void> {
     try {
       const { results } = await this.transport.push(batch.map(({ change }) => change));
       for (const [position, { number }] of batch.entries()) this.verdicts.set(number, verdictOf(results[position]));
-      this.serverErrors = 0;
     } catch (error) {
       if (!(await this.isBatchToBlame(statusOf(error) ?? 0))) throw error;
       this.narrowDown(batch);
@@ -69,6 +68,10 @@ export class Pusher {
       return;
     }
     this.verdicts.set(batch[0].number, { code: 'serverRefused' });
+    this.endSearch();
+  }
+
+  private endSearch(): void {
     this.mostChanges = LIMITS.changesPerPush;
     this.serverErrors = 0;
   }

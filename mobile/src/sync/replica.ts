@@ -99,8 +99,11 @@ export class Replica {
     return this.turn.runExclusive(async () => {
       const { storage } = this;
       const group = storage.refused.filter(({ groupId }) => groupId === itemId);
-      for (const part of slices(group, REQUEUED_PER_WRITE)) await storage.requeue(part);
-      this.show(await replay(storage.snapshot, storage.outbox.entries, this.ports.userId, this.clock.now()));
+      try {
+        for (const part of slices(group, REQUEUED_PER_WRITE)) await storage.requeue(part);
+      } finally {
+        this.show(await replay(storage.snapshot, storage.outbox.entries, this.ports.userId, this.clock.now()));
+      }
     });
   }
 

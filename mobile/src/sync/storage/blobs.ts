@@ -41,16 +41,13 @@ export class Blobs {
     return id;
   }
 
-  async remove(ids: readonly BlobId[]): Promise<void> {
+  async keepOnly(isWanted: (id: BlobId) => boolean): Promise<void> {
+    const ids = [...this.stored].filter((id) => !isWanted(id));
     await this.disk.remove(ids.map(nameOf));
     for (const id of ids) {
       this.stored.delete(id);
       this.cache.delete(id);
     }
-  }
-
-  keepOnly(isWanted: (id: BlobId) => boolean): Promise<void> {
-    return this.remove([...this.stored].filter((id) => !isWanted(id)));
   }
 
   private remember(id: BlobId, items: readonly unknown[]): void {
