@@ -1,0 +1,66 @@
+import { childrenOf, childTotalMinor, JAR_KINDS, jarsOf, type Jar, type JarKind } from '@paintjar/core';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useMoney } from '../../../hooks/useMoney';
+import { useTables } from '../../../hooks/useTables';
+import { useTranslation } from '../../../i18n';
+import { Avatar, Card, cn, Icon, ListRow, SectionHeader, Text } from '../../ui';
+import { JarShares } from '../jars/JarShares';
+import { useChildEditor } from './useChildEditor';
+
+function balancesOf(jars: Record<JarKind, Jar>): number[] {
+  return JAR_KINDS.map((kind) => jars[kind].balanceMinor);
+}
+
+function Invitation(): ReactElement {
+  const { t } = useTranslation();
+  const editor = useChildEditor();
+  return (
+    <>
+      <ListRow icon="person-add" title={t('kids.addChild')} detail={t('kids.empty.invitation')} onPress={editor.add} />
+      {editor.sheet}
+    </>
+  );
+}
+
+/** Home's section with what each child has. A row opens the child. */
+export function ChildTotals(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const money = useMoney();
+  const tables = useTables('children', 'jars');
+  const children = childrenOf(tables);
+  if (children.length === 0) return <Invitation />;
+
+  return (
+    <View className="gap-3">
+      <SectionHeader title={t('kids.title')} />
+      <Card className="py-0">
+        {children.map(({ id, name, colour }, index) => {
+          const amount = money.format(childTotalMinor(tables, id));
+          return (
+            <Card
+              key={id}
+              aria-label={t('kids.childTotal', { name, amount })}
+              onPress={() => navigation.navigate('ChildDetail', { childId: id })}
+              className={cn('flex-row items-center gap-3 rounded-none border-0 px-0 py-3', index > 0 && 'border-t')}
+            >
+              <Avatar name={name} colour={colour} />
+              <View className="flex-1 gap-1.5">
+                <View className="flex-row flex-wrap justify-between gap-x-3">
+                  <Text variant="strong" className="shrink">
+                    {name}
+                  </Text>
+                  <Text className="font-extrabold">{amount}</Text>
+                </View>
+                <JarShares shares={balancesOf(jarsOf(tables, id))} />
+              </View>
+              <Icon name="chevron-forward" tone="soft" size={18} />
+            </Card>
+          );
+        })}
+      </Card>
+    </View>
+  );
+}
