@@ -1,6 +1,6 @@
-import { hasRoomForQuestline, PLAN_ALLOWS, type ProFeature } from '@paintjar/core';
+import { hasRoomForQuestline, PLAN_ALLOWS, type FamilyState, type ProFeature, type Tier } from '@paintjar/core';
 import { useNavigation } from '@react-navigation/native';
-import { useTier } from '../stores/entitlementStore';
+import { useEntitlementStore, useTier } from '../stores/entitlementStore';
 import { useFamilyStore } from '../stores/familyStore';
 
 let afterPurchase: (() => void) | undefined;
@@ -16,6 +16,10 @@ function interrupt(action: (() => void) | undefined): void {
   afterPurchase = action;
 }
 
+function allows(tier: Tier, feature: ProFeature, state: FamilyState): boolean {
+  return feature === 'activeQuestlines' ? hasRoomForQuestline(state, tier) : PLAN_ALLOWS[tier][feature];
+}
+
 export interface ProGate {
   isAllowed: boolean;
   /** Runs the action if the plan allows it. If not, opens the Paywall and runs it after a purchase. */
@@ -25,13 +29,12 @@ export interface ProGate {
 export function useProGate(feature: ProFeature): ProGate {
   const navigation = useNavigation();
   const tier = useTier();
-  const isAllowed = useFamilyStore(({ state }) =>
-    feature === 'activeQuestlines' ? hasRoomForQuestline(state, tier) : PLAN_ALLOWS[tier][feature],
-  );
+  const isAllowed = useFamilyStore(({ state }) => allows(tier, feature, state));
   return {
     isAllowed,
     guard: (action) => {
-      if (isAllowed) return action?.();
+      // Asked afresh: a resumed action may call a guard that was made before the purchase.
+      if (allows(useEntitlementStore.getState().tier, feature, useFamilyStore.getState().state)) return action?.();
       interrupt(action);
       navigation.navigate('Paywall', { feature });
     },
