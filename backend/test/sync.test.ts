@@ -7,11 +7,19 @@ import { seededRandom } from '../../core/test/seededRandom';
 import { query } from '../../test/support/postgres';
 import { describeSyncContract } from '../../test/sync/contract';
 import { byId, downloadAll } from '../../test/sync/syncCalls';
+import { PrismaService } from '../src/prisma/prisma.service';
+import { readPageJson } from '../src/sync/pull';
+import { SyncService } from '../src/sync/sync.service';
 import { change, newAccount, newFamily, serverForSuite } from './support/api';
 import { fullFamily } from './support/fullFamily';
 
 const server = serverForSuite({ env: { TZ: 'Pacific/Auckland' } });
 const times = <T>(count: number, make: () => T) => Array.from({ length: count }, make);
+
+async function withPrisma<Result>(work: (prisma: PrismaService) => Promise<Result>) {
+  const prisma = new PrismaService({ DATABASE_URL: server.databaseUrl });
+  return work(prisma).finally(() => prisma.onApplicationShutdown());
+}
 
 describeSyncContract('the real server', () => newAccount(server));
 
@@ -94,6 +102,16 @@ describe('a push', () => {
     expect(await family.balance()).toBe(100);
   });
 
+  it('can be made by another feature of the server', async () => {
+    const family = await newFamily(server);
+    const intent = { kind: 'family.edit', data: { name: 'Bello' } } as const;
+    const result = await withPrisma((prisma) =>
+      prisma.$transaction((db) => new SyncService(prisma).pushIntent(db, family.userId, intent)),
+    );
+    expect(result.status).toBe(200);
+    expect((await family.download()).rows.families[0].name).toBe('Bello');
+  });
+
   it('has the database behind it, which refuses impossible amounts by itself', async () => {
     const { push, userId } = await newAccount(server);
     await push(fullFamily().changes);
@@ -131,6 +149,20 @@ describe('a pull', () => {
       expect(pages.map(sizeOf)).toEqual([2000, 2000, [502, 504][index]]);
       expect(pages.map(({ progress }) => progress?.toFixed(1))).toEqual(['0.4', '0.9', undefined]);
     }
+  });
+
+  it('does not read the whole history for one page', async () => {
+    const { userId } = await longHistory();
+    const [{ read }] = await withPrisma((prisma) =>
+      prisma.$transaction(async (db) => {
+        await readPageJson(db, userId, FIRST_CURSOR);
+        return db.$queryRaw<{ read: number }[]>`
+          SELECT sum(pg_stat_get_xact_tuples_returned(oid))::int AS read FROM pg_class
+          WHERE relkind = 'i' AND relname LIKE 'jarTransactions%'`;
+      }),
+    );
+    // Each of the page's 2,000 rows twice: to find where the page ends, and to send it.
+    expect(read).toBeLessThan(4100);
   });
 
   it('ends on the true state when the family changes between its pages', async () => {

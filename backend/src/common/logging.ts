@@ -13,7 +13,7 @@ interface Failure {
 
 interface CodedError extends Error {
   code?: string;
-  meta?: { driverAdapterError?: { cause?: { originalCode?: string } } };
+  meta?: { driverAdapterError?: Error };
 }
 
 /** An error without its message, which may quote an address or a note when it comes from PostgreSQL or SMTP. */
@@ -22,7 +22,8 @@ export function describeFailure(error: unknown): Failure {
   const { name, message, stack = '', code, meta }: CodedError = error;
   const lines = stack.split('\n').slice(message.split('\n').length);
   const frames = lines.map((line) => line.trim()).filter((line) => line.startsWith('at '));
-  return { type: name, code, sqlState: meta?.driverAdapterError?.cause?.originalCode, frames };
+  const cause = (meta?.driverAdapterError ?? error).cause as { originalCode?: string } | undefined;
+  return { type: name, code, sqlState: cause?.originalCode, frames };
 }
 
 /** Names the route's pattern, since the path and query that were sent can hold anything. */
