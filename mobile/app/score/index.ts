@@ -1,5 +1,7 @@
+import { ScoreScreen } from './ScoreScreen';
+
 export type ScoreRoutes = {
   Score: undefined;
 };
 
-export const scoreScreens = {};
+export const scoreScreens = { Score: ScoreScreen };
