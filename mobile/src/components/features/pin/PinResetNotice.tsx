@@ -9,8 +9,8 @@ import { Notice } from '../../ui';
 export function PinResetNotice(): ReactElement | null {
   const { t } = useTranslation();
   const { pinResetAt, timeZone } = useFamily();
-  const resetSeenAt = usePinStore((state) => state.resetSeenAt);
-  if (pinResetAt === null || pinResetAt === resetSeenAt) return null;
+  const acknowledgedResetAt = usePinStore((state) => state.acknowledgedResetAt);
+  if (pinResetAt === null || pinResetAt === acknowledgedResetAt) return null;
   return (
     <Notice
       tone="gold"
