@@ -8,6 +8,8 @@ const onPath = BROWSER_NAMES.flatMap((name) => (process.env.PATH ?? '').split(de
 
 export const browserConfig: PlaywrightTestConfig = {
   outputDir: join(__dirname, '../../test-results'),
+  // Its `paths` resolve @paintjar/core to the source, so the tests need no build.
+  tsconfig: join(__dirname, '../tsconfig.json'),
   timeout: 120_000,
   expect: { timeout: 20_000 },
   workers: 2,
