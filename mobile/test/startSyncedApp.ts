@@ -22,7 +22,14 @@ export async function startSyncedApp({ timeZone = 'UTC' } = {}) {
   };
   const { storage, secrets } = app.stores;
   const network = { isOnline: async () => true, subscribe: () => () => {} };
-  const device = { storage, secrets, network, images: { clear: app.clearImages } } as unknown as DeviceServices;
+  const device = {
+    storage,
+    secrets,
+    network,
+    images: { clear: app.clearImages },
+    reminders: { cancel: async () => {} },
+    documents: { clearSharedFiles() {} },
+  } as unknown as DeviceServices;
   provideServices({ apiUrl: 'http://paintjar.invalid', device });
 
   http.defaults.adapter = async (config: InternalAxiosRequestConfig) => {

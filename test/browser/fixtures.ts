@@ -64,7 +64,10 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
     await provide(async (account, { store, beforeLaunch, ...options } = {}) => {
       const apiUrl = (account?.server ?? server).url;
       const context = await browser.newContext({ viewport: PHONE, locale: 'en-US', timezoneId: 'UTC', ...options });
-      await context.addInitScript((url) => Object.assign(globalThis, { PAINTJAR_API_URL: url }), apiUrl);
+      await context.addInitScript(
+        (url) => Object.assign(globalThis, { PAINTJAR_API_URL: url, PAINTJAR_HIDE_DEV_TOOLS: true }),
+        apiUrl,
+      );
       // A running Metro would otherwise reload the page whenever a file is saved.
       if (process.env.APP_URL) await context.routeWebSocket(/./, () => undefined);
       const page = await context.newPage();

@@ -32,4 +32,5 @@ export const documents: Documents = {
     frame.contentWindow?.print();
   },
   share: ({ name, mimeType, text }) => Promise.resolve(download(name, new Blob([text], { type: mimeType }))),
+  clearSharedFiles: () => undefined,
 };

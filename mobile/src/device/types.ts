@@ -48,6 +48,8 @@ export interface Documents {
   /** Images in the page must be data uris. Closing the print dialog is not a failure. */
   print(html: string): Promise<void>;
   share(file: TextFile): Promise<void>;
+  /** Deletes the temporary files that `share` wrote. */
+  clearSharedFiles(): void;
 }
 
 export interface Speech {
