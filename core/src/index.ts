@@ -25,6 +25,7 @@ export * from './money/digits';
 export * from './money/formatAmount';
 export * from './money/readAmount';
 export * from './paintings/catalogue';
+export * from './paintings/wire';
 export * from './payments/interest';
 export * from './payments/schedule';
 export * from './plans/plans';

@@ -7,7 +7,7 @@ import type { SyncListener } from '../sync/reports';
 
 let active: { sync: FamilySync; unsubscribe: () => void } | undefined;
 
-function startTimer(delayMs: number, onTime: () => void): () => void {
+export function startTimer(delayMs: number, onTime: () => void): () => void {
   const timer = setTimeout(onTime, delayMs);
   return () => clearTimeout(timer);
 }
