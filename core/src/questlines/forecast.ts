@@ -1,4 +1,4 @@
-import { addDays, daysBetween, type Day } from '../calendar/days';
+import { addDays, daysBetween, type Day, type Instant } from '../calendar/days';
 import { dayOf, startOfDay } from '../calendar/zones';
 import type { Deposit, Questline } from '../model/rows';
 import { sumAmounts } from '../money/currency';
@@ -14,6 +14,11 @@ export function weeklyToMeetTarget(questline: Questline, today: Day): number | n
   return Math.ceil(remainingMinor(questline) / wholeWeeks);
 }
 
+/** The earliest `createdAt` of a deposit that counts toward `recentPace`. */
+export function getPaceWindowStart(today: Day, timeZone: string): Instant {
+  return startOfDay(addDays(today, 1 - PACE_WEEKS * 7), timeZone);
+}
+
 export interface Pace {
   weeklyMinor: number;
   /** Null where it is more than twenty years away. */
@@ -27,7 +32,7 @@ export function recentPace(
   today: Day,
   timeZone: string,
 ): Pace | null {
-  const since = startOfDay(addDays(today, 1 - PACE_WEEKS * 7), timeZone);
+  const since = getPaceWindowStart(today, timeZone);
   const savedMinor = sumAmounts(deposits.filter(({ createdAt }) => createdAt >= since));
   if (savedMinor === 0) return null;
 

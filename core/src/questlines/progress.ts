@@ -23,6 +23,17 @@ export function matchMinor(amountMinor: number, matchPercent: number): number {
   return Math.floor((amountMinor * matchPercent + 50) / 100);
 }
 
+/** The smallest deposit that reaches the target when a match of `matchPercent` is added to it. */
+export function getCompletingDepositMinor(totals: Totals, matchPercent: number): number {
+  // The inverse of `matchMinor`, whose half-up rounding is the 50.
+  return Math.max(0, Math.ceil((remainingMinor(totals) * 100 - 50) / (100 + matchPercent)));
+}
+
+/** The amount still to save before `percentSaved` reaches `percent`. */
+export function getMinorToPercent({ savedMinor, targetMinor }: Totals, percent: number): number {
+  return Math.max(0, Math.ceil((targetMinor * percent) / 100) - savedMinor);
+}
+
 /** Whether taking this much out of a completed goal would put it below its target. */
 export function wouldReopen(questline: Totals, removedMinor: number): boolean {
   return isReached(questline) && !isReached({ ...questline, savedMinor: questline.savedMinor - removedMinor });

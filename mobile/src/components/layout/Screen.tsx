@@ -1,7 +1,11 @@
 import { cn } from '@gluestack-ui/utils/nativewind-utils';
-import { useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import { useState, type PropsWithChildren, type ReactElement, type ReactNode, type Ref } from 'react';
 import { View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from '../ui/Text';
 
@@ -16,10 +20,13 @@ export interface ScreenProps extends PropsWithChildren {
   footer?: ReactNode;
   /** False for content that scrolls by itself, such as a FlashList. It keeps the gutter. */
   scroll?: boolean;
+  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
   /** Keeps a form or a text to one readable column on a tablet. */
   narrow?: boolean;
   /** Classes for the content, which has a gutter of 16 and gaps of 12. */
   className?: string;
+  /** A translucent colour drawn over the card colour, which then replaces the page colour. */
+  tint?: string;
   testID?: string;
 }
 
@@ -29,8 +36,10 @@ export function Screen({
   actions,
   footer,
   scroll = true,
+  scrollRef,
   narrow,
   className,
+  tint,
   testID,
   children,
 }: ScreenProps): ReactElement {
@@ -43,9 +52,10 @@ export function Screen({
     <View
       role="main"
       testID={testID}
-      className="flex-1 bg-page"
+      className={cn('flex-1', tint ? 'bg-card' : 'bg-page')}
       style={{ paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }}
     >
+      {!!tint && <View pointerEvents="none" className="absolute inset-0" style={{ backgroundColor: tint }} />}
       {!!(title || leading || actions) && (
         <View className={cn(column, 'min-h-14 flex-row items-center gap-1 py-1')}>
           {!!leading && <View className="-ml-2.5 min-w-1.5">{leading}</View>}
@@ -61,6 +71,7 @@ export function Screen({
       )}
       {scroll ? (
         <KeyboardAwareScrollView
+          ref={scrollRef}
           bottomOffset={(footer ? footerHeight : 0) + ROOM_FOR_ERROR}
           keyboardShouldPersistTaps="handled"
           style={{ flex: 1 }}
@@ -75,7 +86,10 @@ export function Screen({
       )}
       {!!footer && (
         <KeyboardStickyView offset={{ opened: insets.bottom }}>
-          <View className="border-t border-line bg-page" style={{ paddingBottom: insets.bottom }}>
+          <View
+            className={cn('border-t border-line', tint ? 'bg-card' : 'bg-page')}
+            style={{ paddingBottom: insets.bottom }}
+          >
             <View
               onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
               className={cn(column, 'max-w-[560px] gap-2 py-3')}

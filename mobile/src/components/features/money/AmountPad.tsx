@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { TextInput, View } from 'react-native';
 import { useMoney } from '../../../hooks/useMoney';
 import { useTranslation } from '../../../i18n';
@@ -18,6 +18,8 @@ interface AmountPadProps {
   hasQuickAmounts?: boolean;
   /** Shown between the amount and the keys. */
   children?: ReactNode;
+  /** Lets a form focus the amount input when it is invalid. */
+  ref?: Ref<TextInput>;
 }
 
 /** A large amount over quick amounts and a keypad. The amount is a real field, so pasting and keyboards work too. */
@@ -28,6 +30,7 @@ export function AmountPad({
   label,
   hasQuickAmounts = true,
   children,
+  ref,
 }: AmountPadProps): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
@@ -38,6 +41,7 @@ export function AmountPad({
       <View className="items-center">
         <Text variant="label" tone="soft">{`${label ?? t('common.amount')} · ${money.currency}`}</Text>
         <TextInput
+          ref={ref}
           aria-label={label ?? t('common.amount')}
           aria-invalid={!!error}
           accessibilityHint={error}
