@@ -1,7 +1,94 @@
-import type { ReactElement } from 'react';
+import { questlinesOf } from '@paintjar/core';
+import { useIsFocused } from '@react-navigation/native';
+import { useRef, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import { PaymentsNotice } from '../../src/components/features/allowance/PaymentsNotice';
+import { ApprovalAlert } from '../../src/components/features/chores/ApprovalAlert';
+import { LogCashSheet } from '../../src/components/features/deposits/LogCashSheet';
+import { FamilyOverview } from '../../src/components/features/home/FamilyOverview';
+import { FeaturedQuestline } from '../../src/components/features/home/FeaturedQuestline';
+import { GoalInvitation } from '../../src/components/features/home/GoalInvitation';
+import { OtherQuestlines } from '../../src/components/features/home/OtherQuestlines';
+import { QuestlinePicker } from '../../src/components/features/home/QuestlinePicker';
+import { KidModeButton } from '../../src/components/features/kidMode/KidModeButton';
+import { PinResetNotice } from '../../src/components/features/pin/PinResetNotice';
+import { GoalCelebration } from '../../src/components/features/questlines/GoalCelebration';
+import { useGoalCompletion } from '../../src/components/features/questlines/useGoalCompletion';
+import { SyncNotices } from '../../src/components/features/sync/SyncNotices';
+import { Button, dismissToast } from '../../src/components/ui';
 import { useFamily } from '../../src/hooks/useFamily';
+import { useTables } from '../../src/hooks/useTables';
+import { useTranslation } from '../../src/i18n';
 import { ParentScreen } from '../../src/navigation/ParentScreen';
+import type { RouteProps } from '../../src/navigation/routes';
 
-export function HomeScreen(): ReactElement {
-  return <ParentScreen title={useFamily().name} />;
+export function HomeScreen({ navigation }: RouteProps<'Home'>): ReactElement {
+  const { t } = useTranslation();
+  const family = useFamily();
+  const tables = useTables('questlines', 'children');
+  const isFocused = useIsFocused();
+  const completion = useGoalCompletion(() => navigation.isFocused());
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  const active = questlinesOf(tables, 'active');
+  const featured = active.find(({ id }) => id === selectedId) ?? active.at(0);
+  // An open sheet stays on its Questline even if another device completes or archives it.
+  const sheetQuestline = isSheetOpen && selectedId ? tables.questlines[selectedId] : undefined;
+  const hasChildren = Object.keys(tables.children).length > 0;
+
+  function openLogCash(questlineId: string): void {
+    dismissToast();
+    // The painting must be in view when the sheet closes and the new paint appears.
+    scrollRef.current?.scrollTo({ y: 0 });
+    setSelectedId(questlineId);
+    setIsSheetOpen(true);
+  }
+
+  const newQuestlineAction = { label: t('questlines.new'), onPress: () => navigation.navigate('QuestlineForm') };
+  const footer = featured ? (
+    <Button icon="brush" label={t('questlines.logCash')} onPress={() => openLogCash(featured.id)} />
+  ) : (
+    <Button icon="add" {...newQuestlineAction} />
+  );
+
+  return (
+    <ParentScreen title={family.name} footer={footer} scrollRef={scrollRef}>
+      <SyncNotices />
+      <PinResetNotice />
+      {featured ? (
+        <FeaturedQuestline questline={featured} isAnimated={isFocused} />
+      ) : (
+        <GoalInvitation isFirstGoal={Object.keys(tables.questlines).length === 0} />
+      )}
+      <ApprovalAlert />
+      <PaymentsNotice />
+      <OtherQuestlines questlines={active.filter((questline) => questline !== featured)} />
+      {(featured || hasChildren) && (
+        <View className="flex-row flex-wrap gap-3">
+          {featured && <Button variant="secondary" size="sm" icon="add" className="grow" {...newQuestlineAction} />}
+          {hasChildren && (
+            <View className="grow">
+              <KidModeButton />
+            </View>
+          )}
+        </View>
+      )}
+      <FamilyOverview />
+      {sheetQuestline && (
+        <LogCashSheet
+          questline={sheetQuestline}
+          header={
+            active.length > 1 && (
+              <QuestlinePicker questlines={active} value={sheetQuestline.id} onChange={setSelectedId} />
+            )
+          }
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+      {completion && <GoalCelebration {...completion} />}
+    </ParentScreen>
+  );
 }

@@ -1,4 +1,7 @@
 import { HomeScreen } from './HomeScreen';
+import { QuestlineDetailScreen } from './QuestlineDetailScreen';
+import { QuestlineFormScreen } from './QuestlineFormScreen';
+import { QuestlinesScreen } from './QuestlinesScreen';
 
 export type QuestlineRoutes = {
   Home: undefined;
@@ -7,4 +10,9 @@ export type QuestlineRoutes = {
   QuestlineDetail: { questlineId: string };
 };
 
-export const questlineScreens = { Home: HomeScreen };
+export const questlineScreens = {
+  Home: HomeScreen,
+  Questlines: QuestlinesScreen,
+  QuestlineForm: QuestlineFormScreen,
+  QuestlineDetail: QuestlineDetailScreen,
+};

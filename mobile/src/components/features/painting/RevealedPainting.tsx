@@ -17,13 +17,15 @@ interface RevealedPaintingProps {
   questline: Questline;
   /** On mount, paints from these savings up to the present ones. */
   fromSavedMinor?: number;
+  /** False shows new paint at once and announces no discovery, for a painting that another view covers. */
+  isAnimated?: boolean;
   /** For lists: no brush and no discoveries, and hidden from screen readers. */
   isThumbnail?: boolean;
   /** It is 4:3 at its parent's width, with square corners. */
   className?: string;
 }
 
-type LayersProps = Pick<RevealedPaintingProps, 'questline' | 'fromSavedMinor'> & { painting: Painting };
+type LayersProps = Pick<RevealedPaintingProps, 'questline' | 'fromSavedMinor' | 'isAnimated'> & { painting: Painting };
 
 function lastSubjectFinishedBy({ from, to }: Stroke, { sceneId }: Painting): SceneSubject | undefined {
   return SCENE_ART[sceneId].subjects
@@ -41,12 +43,18 @@ function PaintUnderSketch({ painting, painted }: { painting: Painting; painted: 
   );
 }
 
-function LiveLayers({ questline, painting, fromSavedMinor = questline.savedMinor }: LayersProps): ReactElement {
+function LiveLayers({
+  questline,
+  painting,
+  fromSavedMinor = questline.savedMinor,
+  isAnimated = true,
+}: LayersProps): ReactElement {
   const { t } = useTranslation();
   const { title, savedMinor, targetMinor } = questline;
   const { painted, stroke, isPainting, clock } = useDabs(
     clearedCells(savedMinor, targetMinor),
     clearedCells(fromSavedMinor, targetMinor),
+    isAnimated,
   );
   const found = isPainting ? undefined : lastSubjectFinishedBy(stroke, painting);
   return (

@@ -41,15 +41,15 @@ export function cellsAfter({ from, to, dabs }: Stroke, dab: number): number {
 }
 
 /** Follows a rising cell count dab by dab, the first in the same render. A falling count shows at once. */
-export function useDabs(cleared: number, clearedAtFirst: number): Dabbing {
-  const isStill = useReducedMotion();
+export function useDabs(cleared: number, clearedAtFirst: number, isAnimated: boolean): Dabbing {
+  const isStatic = useReducedMotion() || !isAnimated;
   const clock = useSharedValue(0);
   const [{ stroke, dab }, setProgress] = useState(() => ({
-    stroke: strokeBetween(isStill ? cleared : clearedAtFirst, cleared),
+    stroke: strokeBetween(isStatic ? cleared : clearedAtFirst, cleared),
     dab: 0,
   }));
   const painted = cellsAfter(stroke, dab);
-  if (stroke.to !== cleared) setProgress({ stroke: strokeBetween(isStill ? cleared : painted, cleared), dab: 0 });
+  if (stroke.to !== cleared) setProgress({ stroke: strokeBetween(isStatic ? cleared : painted, cleared), dab: 0 });
 
   useEffect(() => {
     if (stroke.dabs === 0) return;

@@ -1,0 +1,76 @@
+import type { Questline } from '@paintjar/core';
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { useProGate } from '../../../hooks/useProGate';
+import { useTables } from '../../../hooks/useTables';
+import { useTranslation } from '../../../i18n';
+import { Columns } from '../../layout';
+import { Avatar, ListRow, Notice, ProBadge, SectionHeader } from '../../ui';
+import { Contributions } from '../deposits/Contributions';
+import { KeepsakeActions } from '../keepsakes/KeepsakeActions';
+import { Forecast } from './Forecast';
+import { MilestoneStrip } from './MilestoneStrip';
+import { PaintingCard } from './PaintingCard';
+import { useChild } from './useChild';
+
+function MatchBoostRow({ percent }: { percent: number }): ReactElement {
+  const { t } = useTranslation();
+  const { isAllowed, guard } = useProGate('matchBoosts');
+  return (
+    <ListRow
+      icon="sparkles"
+      tone={isAllowed ? 'success' : 'soft'}
+      title={t('questlines.detail.match', { percent })}
+      detail={t(isAllowed ? 'questlines.form.matchDetail' : 'questlines.form.matchPaused')}
+      trailing={isAllowed ? null : <ProBadge />}
+      onPress={isAllowed ? undefined : () => guard()}
+    />
+  );
+}
+
+interface QuestlineOverviewProps {
+  questline: Questline;
+  /** False while the celebration animates the same deposit above this screen. */
+  isAnimated: boolean;
+}
+
+/** Everything above the deposit list of Questline Detail. */
+export const QuestlineOverview = memo(function QuestlineOverview({
+  questline,
+  isAnimated,
+}: QuestlineOverviewProps): ReactElement {
+  const { t } = useTranslation();
+  const painting = useTables('paintings').paintings[questline.paintingId];
+  const owner = useChild(questline.childId);
+  const isActive = questline.status === 'active';
+
+  return (
+    <View className="gap-3 pb-3">
+      {questline.status === 'archived' && (
+        <Notice tone="soft" icon="archive" message={t('questlines.detail.archived')} />
+      )}
+      <PaintingCard questline={questline} painting={painting} isAnimated={isAnimated} />
+      {!isActive && <KeepsakeActions questline={questline} />}
+      <MilestoneStrip painting={painting} />
+      {owner && (
+        <ListRow
+          leading={<Avatar name={owner.name} colour={owner.colour} size={36} />}
+          title={t('questlines.detail.owner', { name: owner.name })}
+        />
+      )}
+      {isActive && questline.matchPercent > 0 && <MatchBoostRow percent={questline.matchPercent} />}
+      {isActive ? (
+        <Columns>
+          <>
+            <Forecast questline={questline} />
+            <KeepsakeActions questline={questline} />
+          </>
+          <Contributions questlineId={questline.id} />
+        </Columns>
+      ) : (
+        <Contributions questlineId={questline.id} />
+      )}
+      <SectionHeader title={t('questlines.deposits.title')} />
+    </View>
+  );
+});
