@@ -1,5 +1,7 @@
+import { ChoresScreen } from './ChoresScreen';
+
 export type ChoreRoutes = {
   Chores: undefined;
 };
 
-export const choreScreens = {};
+export const choreScreens = { Chores: ChoresScreen };
