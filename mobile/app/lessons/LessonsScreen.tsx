@@ -46,7 +46,7 @@ export function LessonsScreen({ navigation }: RouteProps<'Lessons'>): ReactEleme
       </View>
       <LessonGrid
         lessons={lessons}
-        columns={isWide ? 3 : 2}
+        columnCount={isWide ? 3 : 2}
         onOpen={(lessonId) => navigation.navigate('Lesson', { lessonId })}
       />
     </ParentScreen>

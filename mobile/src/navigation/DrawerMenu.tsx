@@ -10,6 +10,7 @@ import { useFamily } from '../hooks/useFamily';
 import { useTranslation } from '../i18n';
 import { useFamilyStore } from '../stores/familyStore';
 import { useSyncStore } from '../stores/syncStore';
+import { navigationRef } from './navigationRef';
 import { isSection, SECTIONS, type Section } from './routes';
 
 interface MenuItemProps {
@@ -54,11 +55,11 @@ export function DrawerMenu({ state, navigation }: DrawerContentComponentProps): 
   };
   const stack = state.routes[0].state?.routes.map((route) => route.name) ?? ['Home'];
 
-  function open(section: Section): void {
+  function openSection(section: Section): void {
     navigation.closeDrawer();
     if (stack.at(-1) === section) return;
-    if (stack.length > 1) navigation.dispatch(StackActions.popToTop());
-    if (section !== 'Home') navigation.dispatch(StackActions.push(section));
+    if (stack.length > 1) navigationRef.dispatch(StackActions.popToTop());
+    if (section !== 'Home') navigationRef.dispatch(StackActions.push(section));
   }
 
   return (
@@ -85,7 +86,7 @@ export function DrawerMenu({ state, navigation }: DrawerContentComponentProps): 
             section={section}
             isActive={section === stack.filter(isSection).at(-1)}
             count={counts[section]}
-            onPress={() => open(section)}
+            onPress={() => openSection(section)}
           />
         ))}
         <View className="grow justify-end pt-4">

@@ -13,6 +13,7 @@ import { studioScreens } from '../../app/studio';
 import { useIsWide } from '../components/layout';
 import { usePalette, useScheme } from '../theme';
 import { DrawerMenu } from './DrawerMenu';
+import { navigationRef } from './navigationRef';
 import { isSection } from './routes';
 
 const Drawer = createDrawerNavigator();
@@ -51,7 +52,7 @@ export function ParentNavigator(): ReactElement {
   const base = useScheme() === 'dark' ? DarkTheme : DefaultTheme;
   const colors = { ...base.colors, background: palette.page, card: palette.card, border: palette.line };
   return (
-    <NavigationContainer theme={{ ...base, colors }} documentTitle={{ enabled: false }}>
+    <NavigationContainer ref={navigationRef} theme={{ ...base, colors }} documentTitle={{ enabled: false }}>
       <Drawer.Navigator
         drawerContent={(props) => <DrawerMenu {...props} />}
         screenOptions={({ route }) => ({

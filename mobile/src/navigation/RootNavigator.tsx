@@ -1,24 +1,35 @@
-import { useEffect, type ReactElement } from 'react';
+import { useQuery } from '@tanstack/react-query';
+import { useEffect, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import { LoadErrorScreen } from '../../app/auth/LoadErrorScreen';
 import { OpeningScreen } from '../../app/auth/OpeningScreen';
 import { SignInScreen } from '../../app/auth/SignInScreen';
-import { useEntitlementStore, watchEntitlement } from '../stores/entitlementStore';
-import { useFamilyStore } from '../stores/familyStore';
+import { loadKidMode } from '../stores/kidModeStore';
+import { loadPinState } from '../stores/pinStore';
 import { restoreSession, useSession } from '../stores/sessionStore';
-import { ParentNavigator } from './ParentNavigator';
+import { SignedInNavigator } from './SignedInNavigator';
 
-function SignedIn({ userId }: { userId: string }): ReactElement {
-  const phase = useFamilyStore((family) => family.phase);
-  const knowsPlan = useEntitlementStore((cache) => cache.userId === userId);
-  useEffect(() => watchEntitlement(userId), [userId]);
-
-  if (phase !== 'ready' || !knowsPlan) return <OpeningScreen />;
-  return <ParentNavigator />;
+/** Renders `children` only after the Kid Mode flag and PIN lockout are loaded, so a failed read cannot bypass them. */
+function KidModeLoader({ userId, children }: PropsWithChildren<{ userId: string }>): ReactNode {
+  const { isSuccess, isError, refetch } = useQuery({
+    queryKey: ['kidMode', userId],
+    queryFn: () => Promise.all([loadKidMode(userId), loadPinState(userId)]),
+    staleTime: Infinity,
+    gcTime: 0,
+  });
+  if (isError) return <LoadErrorScreen cause="unreadable" onRetry={refetch} />;
+  return isSuccess ? children : <OpeningScreen />;
 }
 
 export function RootNavigator(): ReactElement {
   const { phase, account } = useSession();
   useEffect(() => void restoreSession(), []);
 
-  if (phase === 'signedIn' && account) return <SignedIn key={account.userId} userId={account.userId} />;
-  return phase === 'signedOut' ? <SignInScreen /> : <OpeningScreen />;
+  if (phase === 'starting') return <OpeningScreen />;
+  if (phase === 'unreadable') return <LoadErrorScreen cause="unreadable" onRetry={restoreSession} />;
+  if (!account) return <SignInScreen />;
+  return (
+    <KidModeLoader key={account.userId} userId={account.userId}>
+      {phase === 'signedIn' ? <SignedInNavigator userId={account.userId} /> : <SignInScreen />}
+    </KidModeLoader>
+  );
 }

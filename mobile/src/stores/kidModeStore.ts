@@ -1,7 +1,7 @@
 import { createPersistedStore } from './persistedStore';
 
 /** Saved fraction of the target (0 to 1), by Questline id. */
-export type ProgressByQuestline = Record<string, number>;
+type ProgressByQuestline = Record<string, number>;
 
 interface KidModeState {
   isEnabled: boolean;
@@ -40,7 +40,12 @@ export function selectChild(childId: string | null): void {
   saveOrLogError({ childId });
 }
 
+export function getViewedProgress(childId: string, questlineId: string): number | undefined {
+  return useKidMode.getState().viewedProgressByChild[childId]?.[questlineId];
+}
+
 export function saveViewedProgress(childId: string, questlineId: string, progress: number): void {
+  if (getViewedProgress(childId, questlineId) === progress) return;
   const { viewedProgressByChild } = useKidMode.getState();
   const viewedProgress = { ...viewedProgressByChild[childId], [questlineId]: progress };
   saveOrLogError({ viewedProgressByChild: { ...viewedProgressByChild, [childId]: viewedProgress } });

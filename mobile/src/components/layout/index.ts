@@ -1,3 +1,4 @@
 export { Columns } from './Columns';
+export { Grid } from './Grid';
 export { Screen, type ScreenProps } from './Screen';
 export { useIsWide } from './useIsWide';

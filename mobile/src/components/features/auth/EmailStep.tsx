@@ -8,10 +8,11 @@ import { signInProblem } from './signInProblem';
 
 interface EmailStepProps {
   initialEmail: string;
+  isReadOnly: boolean;
   onSent: (email: string) => void;
 }
 
-export function EmailStep({ initialEmail, onSent }: EmailStepProps): ReactElement {
+export function EmailStep({ initialEmail, isReadOnly, onSent }: EmailStepProps): ReactElement {
   const { t } = useTranslation();
   const [typed, setTyped] = useState(initialEmail);
   const request = useMutation({
@@ -32,6 +33,7 @@ export function EmailStep({ initialEmail, onSent }: EmailStepProps): ReactElemen
         value={typed}
         onChangeText={setTyped}
         onSubmitEditing={send}
+        readOnly={isReadOnly}
         inputMode="email"
         autoComplete="email"
         autoCapitalize="none"
