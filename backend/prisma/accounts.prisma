@@ -9,10 +9,12 @@ model User {
   version   BigInt   @default(0)
   head      String   @default("0")
 
-  sessions       Session[]
-  family         Family?
-  appliedChanges AppliedChange[]
-  deletions      Deletion[]
+  sessions        Session[]
+  family          Family?
+  appliedChanges  AppliedChange[]
+  deletions       Deletion[]
+  images          Image[]
+  repaintCounters RepaintCounter[]
 
   @@map("users")
 }

@@ -13,6 +13,9 @@ import { DtoPipe } from './common/dto.pipe';
 import { loggerParams } from './common/logging';
 import { settingsConfig } from './common/settings';
 import { HealthModule } from './health/health.module';
+import { PaintStylesModule } from './paint-styles/paint-styles.module';
+import { DEFAULT_PAINT_TIMEOUT_MS, PAINT_TIMEOUT } from './paint-styles/paint-timeout';
+import { PaintingsModule } from './paintings/paintings.module';
 import { PrismaModule } from './prisma/prisma.module';
 import { SERVICES, type Services } from './services';
 import { SyncModule } from './sync/sync.module';
@@ -20,10 +23,20 @@ import { SyncModule } from './sync/sync.module';
 export interface AppOptions {
   logLevel?: LevelWithSilent;
   signInLimits?: Partial<SignInLimits>;
+  paintTimeoutMs?: number;
 }
 
 @Module({
-  imports: [ScheduleModule.forRoot(), PrismaModule, AuthModule, AccountModule, SyncModule, HealthModule],
+  imports: [
+    ScheduleModule.forRoot(),
+    PrismaModule,
+    AuthModule,
+    AccountModule,
+    SyncModule,
+    PaintingsModule,
+    PaintStylesModule,
+    HealthModule,
+  ],
   providers: [
     ConnectionDrain,
     { provide: APP_FILTER, useClass: ApiErrorFilter },
@@ -31,7 +44,8 @@ export interface AppOptions {
   ],
 })
 export class AppModule {
-  static register(services: Services, { logLevel = 'info', signInLimits }: AppOptions): DynamicModule {
+  static register(services: Services, options: AppOptions): DynamicModule {
+    const { logLevel = 'info', signInLimits, paintTimeoutMs = DEFAULT_PAINT_TIMEOUT_MS } = options;
     return {
       module: AppModule,
       global: true,
@@ -42,8 +56,9 @@ export class AppModule {
       providers: [
         { provide: SERVICES, useValue: services },
         { provide: SIGN_IN_LIMITS, useValue: { ...USUAL_SIGN_IN_LIMITS, ...signInLimits } },
+        { provide: PAINT_TIMEOUT, useValue: paintTimeoutMs },
       ],
-      exports: [SERVICES, SIGN_IN_LIMITS],
+      exports: [SERVICES, SIGN_IN_LIMITS, PAINT_TIMEOUT],
     };
   }
 }

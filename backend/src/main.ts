@@ -1,10 +1,11 @@
 import { readReleaseSettings, SettingsError } from './common/settings';
 import { smtpMailSender } from './messaging/smtp';
+import { createWorkerPainter } from './painter/worker-painter';
 import { start } from './start';
 
 async function main(): Promise<void> {
   const { SMTP_URL, MAIL_FROM } = readReleaseSettings();
-  await start({ mail: smtpMailSender(SMTP_URL, MAIL_FROM) });
+  await start({ mail: smtpMailSender(SMTP_URL, MAIL_FROM), painter: createWorkerPainter() });
 }
 
 main().catch((error: unknown) => {

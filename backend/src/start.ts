@@ -1,3 +1,4 @@
+import type { IncomingMessage } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { constants } from 'node:zlib';
 import { NestFactory } from '@nestjs/core';
@@ -26,6 +27,10 @@ const QUICKEST_COMPRESSION = { level: 1, brotli: { params: { [constants.BROTLI_P
 /** Longer than a phone's pause between pulls, and than the minute for which proxies reuse a connection. */
 const KEEP_ALIVE_MS = 65_000;
 
+function isImageUpload({ method, url }: IncomingMessage): boolean {
+  return method === 'POST' && url === '/paintings';
+}
+
 function serveDocs(app: NestExpressApplication): void {
   const outline = new DocumentBuilder().setTitle('Paintjar API').addBearerAuth().build();
   SwaggerModule.setup('docs', app, () => SwaggerModule.createDocument(app, outline));
@@ -45,6 +50,7 @@ export async function start(services: Services, options: StartOptions = {}): Pro
   app.use(helmet());
   if (options.corsOrigin) app.enableCors({ origin: options.corsOrigin, exposedHeaders: ['Retry-After'], maxAge: 7200 });
   app.use(compression(QUICKEST_COMPRESSION));
+  app.useBodyParser('raw', { type: isImageUpload, limit: LIMITS.imageBytes });
   app.useBodyParser('json', { limit: LIMITS.pushBytes });
   app.enableShutdownHooks(['SIGINT', 'SIGTERM']);
   serveDocs(app);

@@ -4,7 +4,7 @@ import { answerOf, newAccount, newEmail, serverForSuite } from './support/api';
 import { fullFamily } from './support/fullFamily';
 
 const server = serverForSuite();
-const JSON_ROUTES = ['/auth/code', '/auth/verify', '/sync'];
+const JSON_ROUTES = ['/auth/code', '/auth/verify', '/sync', '/paint-styles'];
 const oddValue = fc.oneof(
   fc.jsonValue({ stringUnit: 'binary', maxDepth: 2 }),
   fc.constantFrom('\0', '\ud83d', -1, 0, 2 ** 31, 2 ** 53 - 1, 1e300, '0000-01-01', '9999-12-31T23:59:59+23:59'),
@@ -32,7 +32,10 @@ it('answers a push of too many changes, and an unknown path, with a code', async
 it('fails on no body', async () => {
   const { http } = await newAccount(server);
   const field = fc.oneof(oddValue, fc.constantFrom(newEmail(), '123456', '+12025550143'), fc.array(oddValue));
-  const body = fc.oneof(oddValue, fc.dictionary(fc.constantFrom('email', 'phone', 'code', 'changes'), field));
+  const body = fc.oneof(
+    oddValue,
+    fc.dictionary(fc.constantFrom('email', 'phone', 'code', 'changes', 'questlineId', 'description', 'styleId'), field),
+  );
   await fc.assert(
     fc.asyncProperty(fc.constantFrom(...JSON_ROUTES), body, async (path, sent) => {
       expect((await http.post(path).type('json').send(JSON.stringify(sent))).status).toBeLessThan(500);

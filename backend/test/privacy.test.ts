@@ -3,8 +3,9 @@ import request from 'supertest';
 import { query } from '../../test/support/postgres';
 import { answerOf, change, newAccount, newEmail, newFamily, readDatabase, serverForSuite } from './support/api';
 import { fullFamily } from './support/fullFamily';
+import { createImage } from './support/studio';
 
-const server = serverForSuite();
+const server = serverForSuite({ stubPainter: true });
 
 describe('one family among others', () => {
   it('is behind a token on every route but sign-in and health', async () => {
@@ -64,7 +65,14 @@ describe('deleting an account', () => {
     await newFamily(server);
     const before = await readAccountData();
     const { email, http, push } = await newAccount(server);
-    await push(fullFamily().changes);
+    const { changes, questlineId } = fullFamily();
+    await push(changes);
+    await http.post('/paint-styles').send({ questlineId, description: 'starry night' }).expect(200);
+    await http
+      .post('/paintings')
+      .type('image/png')
+      .send(await createImage('png'))
+      .expect(200);
     await http.post('/auth/code').send({ email }).expect(204);
 
     const filled = await readAccountData();

@@ -1,4 +1,5 @@
 import { networkInterfaces } from 'node:os';
+import { createWorkerPainter } from '@paintjar/backend/src/painter/worker-painter';
 import { start } from '@paintjar/backend/src/start';
 import { NoDatabaseError } from '../../test/support/postgres';
 import { signIn } from '../../test/support/signIn';
@@ -21,7 +22,7 @@ async function main(): Promise<void> {
   process.env.HOST ||= EVERY_INTERFACE;
 
   const inbox = new Inbox();
-  const services = { mail: inbox.sender('Mail'), sms: inbox.sender('SMS') };
+  const services = { mail: inbox.sender('Mail'), sms: inbox.sender('SMS'), painter: createWorkerPainter() };
   // Every restart signs the demo family in, which would soon use up its codes.
   const plenty = { points: 1000, duration: 3600 };
   const signInLimits = { codesPerAddress: plenty, codesPerCaller: plenty };

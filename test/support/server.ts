@@ -11,6 +11,9 @@ export interface EntryOptions {
   /** Keeps the release's sign-in limits, which are otherwise lifted. */
   realLimits?: boolean;
   sms?: boolean;
+  /** Replaces the real painter with `stubPainter`. */
+  stubPainter?: boolean;
+  paintTimeoutMs?: number;
 }
 
 export type EntryMessage = { port: number } | { sent: { to: string; text: string } };

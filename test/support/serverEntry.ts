@@ -1,8 +1,10 @@
 import { USUAL_SIGN_IN_LIMITS } from '../../backend/src/auth/sign-in-limits';
 import type { SmsSender } from '../../backend/src/messaging/senders';
+import { createWorkerPainter } from '../../backend/src/painter/worker-painter';
 import type { Services } from '../../backend/src/services';
 import { start } from '../../backend/src/start';
 import type { EntryMessage, EntryOptions } from './server';
+import { stubPainter } from './stubPainter';
 
 const options = JSON.parse(process.argv[2]) as EntryOptions;
 
@@ -27,12 +29,15 @@ const capturingSender: SmsSender = {
 const services: Services = {
   mail: capturingSender,
   sms: options.sms ? capturingSender : undefined,
+  painter: options.stubPainter ? stubPainter : createWorkerPainter(),
 };
 
 const liftedLimits = Object.fromEntries(
   Object.entries(USUAL_SIGN_IN_LIMITS).map(([name, limit]) => [name, { ...limit, points: 1_000_000 }]),
 );
 
-void start(services, { corsOrigin: true, signInLimits: options.realLimits ? {} : liftedLimits }).then(({ port }) =>
-  tell({ port }),
-);
+void start(services, {
+  corsOrigin: true,
+  signInLimits: options.realLimits ? {} : liftedLimits,
+  paintTimeoutMs: options.paintTimeoutMs,
+}).then(({ port }) => tell({ port }));

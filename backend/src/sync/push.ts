@@ -1,6 +1,6 @@
 import { applyChanges, fields, REFUSAL_STATUS, type ChangeResult, type Refusal } from '@paintjar/core';
-import { ApiError } from '../common/api-error';
 import type { Prisma } from '../generated/prisma/client';
+import { lockAccount } from '../prisma/lock-account';
 import { loadRows, loadWorkingState } from './load';
 import { savePush } from './save';
 import { Statement } from './statement';
@@ -12,14 +12,6 @@ function sentIdOf(change: unknown): string | null {
 
 function toResult(id: string | null, refusal: Refusal | undefined): ChangeResult {
   return refusal ? { id, status: REFUSAL_STATUS[refusal.code], ...refusal } : { id, status: 200 };
-}
-
-/** A statement of its own: one that also loaded rows would see them as they were before it waited for the lock. */
-async function lockAccount(db: Prisma.TransactionClient, userId: string): Promise<number> {
-  const [account] = await db.$queryRaw<{ version: bigint }[]>`
-    SELECT version FROM users WHERE id = ${userId}::uuid FOR NO KEY UPDATE`;
-  if (!account) throw new ApiError('accountDeleted');
-  return Number(account.version);
 }
 
 /** Applies the changes that are new, and returns the refusals by change id. */

@@ -200,6 +200,26 @@ CREATE TABLE "lessonProgress" (
 );
 
 -- CreateTable
+CREATE TABLE "images" (
+    "userId" UUID NOT NULL,
+    "id" UUID NOT NULL,
+    "contentType" TEXT NOT NULL,
+    "bytes" BYTEA NOT NULL,
+    "expiresAt" TIMESTAMPTZ(3) NOT NULL,
+
+    CONSTRAINT "images_pkey" PRIMARY KEY ("userId","id")
+);
+
+-- CreateTable
+CREATE TABLE "repaintCounters" (
+    "userId" UUID NOT NULL,
+    "month" DATE NOT NULL,
+    "repaintCount" INTEGER NOT NULL,
+
+    CONSTRAINT "repaintCounters_pkey" PRIMARY KEY ("userId","month")
+);
+
+-- CreateTable
 CREATE TABLE "jars" (
     "userId" UUID NOT NULL,
     "id" UUID NOT NULL,
@@ -479,6 +499,12 @@ ALTER TABLE "scoreEvents" ADD CONSTRAINT "scoreEvents_userId_familyId_fkey" FORE
 
 -- AddForeignKey
 ALTER TABLE "lessonProgress" ADD CONSTRAINT "lessonProgress_userId_familyId_fkey" FOREIGN KEY ("userId", "familyId") REFERENCES "families"("userId", "id") ON DELETE CASCADE ON UPDATE NO ACTION;
+
+-- AddForeignKey
+ALTER TABLE "images" ADD CONSTRAINT "images_userId_fkey" FOREIGN KEY ("userId") REFERENCES "users"("id") ON DELETE CASCADE ON UPDATE CASCADE;
+
+-- AddForeignKey
+ALTER TABLE "repaintCounters" ADD CONSTRAINT "repaintCounters_userId_fkey" FOREIGN KEY ("userId") REFERENCES "users"("id") ON DELETE CASCADE ON UPDATE CASCADE;
 
 -- AddForeignKey
 ALTER TABLE "jars" ADD CONSTRAINT "jars_userId_childId_fkey" FOREIGN KEY ("userId", "childId") REFERENCES "children"("userId", "id") ON DELETE CASCADE ON UPDATE NO ACTION;
