@@ -1,5 +1,7 @@
+import { PaintStudioScreen } from './PaintStudioScreen';
+
 export type StudioRoutes = {
   PaintStudio: { questlineId?: string } | undefined;
 };
 
-export const studioScreens = {};
+export const studioScreens = { PaintStudio: PaintStudioScreen };

@@ -1,17 +1,15 @@
 import { isPresetStyle, type Painting } from '@paintjar/core';
 import { SCENE_ART } from '../../../../assets/paintings';
 import { services } from '../../../services/appServices';
-import { ApiError } from '../../../services/http';
-import { downloadImage, requestPreview, uploadImage } from '../../../services/paintingsApi';
+import { downloadImage, uploadImage } from '../../../services/paintingsApi';
 import { submit } from '../../../stores/familyStore';
 import { cacheImage, findCachedImage } from '../../../stores/imageCacheStore';
-import { syncNow } from '../../../stores/syncStore';
 import { statusOf, StorageError } from '../../../sync/errors';
+import { syncAndRequestPreview } from './stylePreview';
 
 async function paintImage(painting: Painting, signal: AbortSignal): Promise<Uint8Array> {
   const { questlineId, sceneId, styleId } = painting;
-  if (!(await syncNow())) throw new ApiError('offline');
-  const { previewPath } = await requestPreview({ questlineId, sceneId, styleId }, signal);
+  const { previewPath } = await syncAndRequestPreview({ questlineId, sceneId, styleId }, signal);
   const bytes = await downloadImage(previewPath, signal);
   await cacheImage(painting, bytes);
   return bytes;
