@@ -1,2 +1,3 @@
 export { paintScene } from './paint';
-export { presetRecipe, type Recipe } from './recipe';
+export { presetRecipe } from './recipe';
+export * from './words';

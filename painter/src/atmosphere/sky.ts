@@ -1,5 +1,6 @@
-import { HEIGHT, WIDTH, grow, type Box, type Point } from '../geometry';
-import type { Recipe } from '../recipe';
+import { isDarkLight } from '../colour/palettes';
+import { HEIGHT, TAU, WIDTH, grow, type Box, type Point } from '../geometry';
+import { getCelestialBody, type Recipe } from '../recipe';
 import type { Scene, Stage } from '../stage';
 import type { Surroundings } from './effect';
 
@@ -12,7 +13,8 @@ const CLOUD_UNDERSIDE =
 const CRESCENT = 'M14 -60 C-75 -62 -80 62 10 62 C28 62 44 54 54 40 C-15 55 -42 -28 14 -60 Z';
 
 export function sunPosition(scene: Scene, recipe: Recipe): Point {
-  return recipe.light === 'sunset' ? (scene.lowSun ?? scene.sun) : scene.sun;
+  const isSunLow = recipe.light === 'sunset' || recipe.light === 'sunrise';
+  return isSunLow ? (scene.lowSun ?? scene.sun) : scene.sun;
 }
 
 /** Outdoors the sky runs on below the horizon, so that no dip between hills shows bare paper. */
@@ -36,8 +38,21 @@ function starfield(stage: Stage, { x, y, width, height }: Box): void {
   }
 }
 
+function drawSunRays(stage: Stage): void {
+  const rayCount = 14;
+  for (let index = 0; index < rayCount; index++) {
+    const path = `M-15 -70 L0 ${index % 2 ? -135 : -175} 15 -70 Z`;
+    stage.at(0, 0, { turn: (index * TAU) / rayCount }, () => stage.fill(path, 'sun', { lit: true }));
+  }
+}
+
+export function drawCloud(stage: Stage, outlineIndex: number): void {
+  const cloud = stage.fill(CLOUD_OUTLINES[outlineIndex], 'cloud', { brush: -0.1, kind: 'cloud' });
+  stage.fill(CLOUD_UNDERSIDE, 'cloudShade', { within: cloud, veil: 0.75, wet: true });
+}
+
 export function drawSky(stage: Stage, { scene, recipe, sun }: Surroundings): void {
-  const isNight = recipe.light === 'night';
+  const { light, hiddenSkyElements } = recipe;
   const { x, y, width, height } = grow(extent(scene), 20);
   stage.rect(x, y, width, height, ['skyTop', 'skyMid', 'skyPale', 'skyLow'], {
     span: [scene.sky.y, scene.horizon - 20],
@@ -45,12 +60,17 @@ export function drawSky(stage: Stage, { scene, recipe, sun }: Surroundings): voi
     bare: true,
     brush: -0.25,
   });
-  if (isNight || scene.setting === 'space') starfield(stage, scene.sky);
-  stage.at(...sun, { size: scene.setting === 'outdoors' ? 1 : 0.55 }, () => sunOrMoon(stage, isNight));
+  const hasStars = isDarkLight(light) || scene.setting === 'space';
+  if (hasStars && !hiddenSkyElements.includes('stars')) starfield(stage, scene.sky);
+
+  const body = getCelestialBody(recipe);
+  stage.at(...sun, { size: scene.setting === 'outdoors' ? 1 : 0.55 }, () => {
+    if (body) sunOrMoon(stage, body === 'moon');
+    if (body === 'sun' && (light === 'sunny' || light === 'sunrise')) drawSunRays(stage);
+  });
+
+  if (light === 'space' || light === 'underwater' || hiddenSkyElements.includes('clouds')) return;
   scene.clouds?.forEach(([cloudX, cloudY, size], index) => {
-    stage.at(cloudX, cloudY, { size, flip: index % 3 === 1 }, () => {
-      const cloud = stage.fill(CLOUD_OUTLINES[index % 2], 'cloud', { brush: -0.1, kind: 'cloud' });
-      stage.fill(CLOUD_UNDERSIDE, 'cloudShade', { within: cloud, veil: 0.75, wet: true });
-    });
+    stage.at(cloudX, cloudY, { size, flip: index % 3 === 1 }, () => drawCloud(stage, index % 2));
   });
 }

@@ -9,65 +9,8 @@ export const SPACE_COLOURS: RoleColours = {
   halo: '#c5b5f0',
 };
 
-export const PALETTES = {
-  natural: {},
-  purple: {
-    skyTop: '#23145c',
-    skyMid: '#452a94',
-    skyPale: '#8445b8',
-    skyLow: '#de86c8',
-    sea: '#6a55cf',
-    seaDeep: '#4530a0',
-    shallow: '#b398f0',
-    grass: '#7fcfc0',
-    field: '#b5f0d8',
-    leaf: '#54699f',
-    deep: '#3b3a80',
-    sand: '#ffe3e6',
-    wetSand: '#ffb9a8',
-    rock: '#c592c8',
-    far: '#8c66c9',
-    hill: '#8a79cf',
-    whale: '#79a5ec',
-    cloud: '#a680dc',
-    cloudShade: '#7a55bd',
-  },
-  candy: {
-    skyTop: '#8fd6ee',
-    skyMid: '#c5d3fa',
-    skyPale: '#ecd3f7',
-    skyLow: '#ffdbe8',
-    far: '#c3a8ee',
-    hill: '#9fe3d2',
-    field: '#ffd3e2',
-    grass: '#f9a3c6',
-    leaf: '#ef74ab',
-    deep: '#b04f9e',
-    sand: '#fff0c9',
-    wood: '#9a5a48',
-    rock: '#c99adf',
-    hero: '#e82c5c',
-    sea: '#6fd5d6',
-    seaDeep: '#7aa9ea',
-    shallow: '#c6f5e4',
-    cloudShade: '#f9c4de',
-    shadow: '#b07fc9',
-  },
-  rainbow: {
-    far: '#6f8fe0',
-    hill: '#62c4d6',
-    field: '#ffb3c8',
-    grass: '#f57fae',
-    leaf: '#27b586',
-    deep: '#147f86',
-    rock: '#9a7ad8',
-    sand: '#ffe6a6',
-    whale: '#6257c4',
-  },
-} satisfies Record<string, RoleColours>;
-export type Palette = keyof typeof PALETTES;
-
 export const SEASONS = {
+  spring: { far: '#c3b0ec', hill: '#9fe0b4', field: '#d4f08c', grass: '#9bdd6a', leaf: '#5fc46c', skyLow: '#ffdbe8' },
   summer: {},
   autumn: {
     far: '#b083b4',
@@ -78,14 +21,64 @@ export const SEASONS = {
     deep: '#9a3434',
     sand: '#fbe6bd',
     wood: '#70402f',
+    skyMid: '#b5d8e6',
+    skyPale: '#ffe2b0',
+    skyLow: '#ffc98a',
+  },
+  winter: {
+    far: '#b7c5ee',
+    hill: '#d3e2f7',
+    field: '#f4f9ff',
+    grass: '#e4effc',
+    leaf: '#7fb5b8',
+    deep: '#47808f',
+    sand: '#edf0fb',
+    wetSand: '#c2d3f0',
+    shallow: '#c0ecf5',
+    skyLow: '#e6e6fb',
   },
 } satisfies Record<string, RoleColours>;
 export type Season = keyof typeof SEASONS;
 
-export const LIGHTS = {
-  day: { cast: [1, 1, 1], colours: {} },
+interface LightDefinition {
+  /** Multiplied into every colour that does not emit light. */
+  cast: Rgb;
+  /** How far scenery is mixed toward the sky colour, from 0 to 1. */
+  ambientStrength: number;
+  /** The same for walls, which show the light indoors, where little sky is visible. */
+  wallAmbientStrength: number;
+  colours: RoleColours;
+  /** Overrides for scenery only. Yellows turn grey under a blue cast, so dark lights replace them. */
+  sceneryColours?: RoleColours;
+}
+
+export type Light = 'day' | 'sunny' | 'sunrise' | 'sunset' | 'night' | 'space' | 'underwater';
+
+export const LIGHTS: Record<Light, LightDefinition> = {
+  day: { cast: [1, 1, 1], ambientStrength: 0, wallAmbientStrength: 0, colours: {} },
+  sunny: {
+    cast: [1, 1, 0.9],
+    ambientStrength: 0,
+    wallAmbientStrength: 0,
+    colours: { skyTop: '#35a5f2', skyMid: '#6cccfa', skyPale: '#b8eef7', skyLow: '#fff2a8', sun: '#ffc61f' },
+  },
+  sunrise: {
+    cast: [1, 0.94, 0.92],
+    ambientStrength: 0.1,
+    wallAmbientStrength: 0.55,
+    colours: {
+      skyTop: '#a4b4f2',
+      skyMid: '#fbb8cf',
+      skyPale: '#ffcf9e',
+      skyLow: '#ffe985',
+      sun: '#ffb52e',
+      cloudShade: '#fbc2cc',
+    },
+  },
   sunset: {
     cast: [1, 0.87, 0.84],
+    ambientStrength: 0.14,
+    wallAmbientStrength: 0.5,
     colours: {
       skyTop: '#8a66b8',
       skyMid: '#ea74a0',
@@ -99,7 +92,9 @@ export const LIGHTS = {
     },
   },
   night: {
-    cast: [0.7, 0.66, 0.88],
+    cast: [0.74, 0.72, 0.94],
+    ambientStrength: 0.14,
+    wallAmbientStrength: 0.82,
     colours: {
       skyTop: '#121a4d',
       skyMid: '#203276',
@@ -111,6 +106,31 @@ export const LIGHTS = {
       cloudShade: '#4c579e',
       window: '#ffd766',
     },
+    sceneryColours: { field: '#9fe0ae', grass: '#5fc08c', sand: '#f3d9e6', wetSand: '#e3aec4', floor: '#dd94a0' },
   },
-} satisfies Record<string, { cast: Rgb; colours: RoleColours }>;
-export type Light = keyof typeof LIGHTS;
+  space: {
+    cast: [0.86, 0.78, 1],
+    ambientStrength: 0.14,
+    wallAmbientStrength: 0.88,
+    colours: { ...SPACE_COLOURS, skyMid: '#3a2492', skyPale: '#6a35b0', skyLow: '#c45cc0', window: '#ffd766' },
+    sceneryColours: {
+      hill: '#8a79cf',
+      field: '#b79af0',
+      grass: '#8a7be0',
+      leaf: '#3f9fb0',
+      sand: '#ffcfe8',
+      wetSand: '#eb9fd6',
+      floor: '#c48ad8',
+    },
+  },
+  underwater: {
+    cast: [0.72, 0.96, 1],
+    ambientStrength: 0.3,
+    wallAmbientStrength: 0.85,
+    colours: { skyTop: '#3fd0e0', skyMid: '#1fa9d6', skyPale: '#1a8bc9', skyLow: '#1d73ba' },
+  },
+};
+
+export function isDarkLight(light: Light): boolean {
+  return light === 'night' || light === 'space';
+}

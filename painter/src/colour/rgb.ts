@@ -27,14 +27,18 @@ export function appearance(colour: Rgb): { lightness: number; chroma: number; hu
   return { lightness: l, chroma, hue: chroma ? (Math.atan2(b, a) / DEGREE + 360) % 360 : 80 };
 }
 
-export function shift(colour: Rgb, lighter: number, chromaFactor = 1, hueDegrees = 0): Rgb {
-  const { lightness, chroma, hue } = appearance(colour);
-  const [l, c, h] = [clamp(lightness + lighter, 0.05, 0.995), chroma * chromaFactor, hue + hueDegrees];
-  // Most shifts stay inside sRGB, and so skip the slow search for a chroma that fits.
+export function convertOklchToRgb(lightness: number, c: number, h: number): Rgb {
+  const l = clamp(lightness, 0.05, 0.995);
+  // Most colours stay inside sRGB, and so skip the slow search for a chroma that fits.
   const direct = convertOklabToRgb({ l, a: c * Math.cos(h * DEGREE), b: c * Math.sin(h * DEGREE) });
   const fits = Math.min(direct.r, direct.g, direct.b) >= 0 && Math.max(direct.r, direct.g, direct.b) <= 1;
   const { r, g, b } = fits ? direct : rgb(clampChroma({ mode: 'oklch', l, c, h }, 'oklch'));
   return [clamp(r), clamp(g), clamp(b)];
+}
+
+export function shift(colour: Rgb, lighter: number, chromaFactor = 1, hueDegrees = 0): Rgb {
+  const { lightness, chroma, hue } = appearance(colour);
+  return convertOklchToRgb(lightness + lighter, chroma * chromaFactor, hue + hueDegrees);
 }
 
 /** Steps up are lighter and warmer, steps down darker and cooler. */
@@ -42,4 +46,8 @@ export function tone(colour: Rgb, steps: number): Rgb {
   const { hue } = appearance(colour);
   const towardYellow = hue > 105 && hue < 290 ? -1 : 1;
   return shift(colour, steps * 0.06, 1 - steps * (steps < 0 ? 0.05 : 0.06), steps * 6 * towardYellow);
+}
+
+export function multiplyColours(colour: Rgb, filter: Rgb): Rgb {
+  return mapChannels(colour, (value, channel) => value * filter[channel]);
 }

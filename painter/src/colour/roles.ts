@@ -40,3 +40,22 @@ export const SHARED_ROLES: RoleColours = {
   window: '#44598f',
   shadow: '#8378bd',
 };
+
+/** The roles of motifs. Scenes, seasons and lights do not override them. */
+export const MOTIF_ROLES: RoleColours = {
+  ...SHARED_ROLES,
+  ice: '#b5e6fa',
+  slate: '#4d4a7d',
+  steel: '#a5b1d2',
+  tan: '#d6975a',
+  skin: '#ffd9b8',
+  skinTan: '#e8b084',
+  skinBrown: '#b97d56',
+};
+
+export const NAMED_COLOUR_PREFIX = 'named:';
+
+/** Returns a role that resolves to `colourName`, such as "hot pink", instead of to a palette entry. */
+export function getNamedColourRole(colourName: string): string {
+  return NAMED_COLOUR_PREFIX + colourName;
+}

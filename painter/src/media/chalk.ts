@@ -1,4 +1,4 @@
-import { mapChannels, mix, type Rgb } from '../colour/rgb';
+import { mapChannels, mix, shift, type Rgb } from '../colour/rgb';
 import { WIDTH, clamp, distanceToBorder, smoothstep } from '../geometry/maths';
 import { closed } from '../geometry/polygon';
 import { wobble, type Random } from '../geometry/random';
@@ -26,17 +26,25 @@ function neon(colour: Rgb): Rgb {
   const brightest = Math.max(...colour);
   const dimmest = Math.min(...colour);
   if (brightest - dimmest < 0.15 && brightest > 0.8) return CHALKS.white;
+  // A pure grey has no hue to saturate.
+  if (brightest - dimmest < 0.002) return mix(colour, CHALKS.white, 0.4);
   if (brightest < 0.5 && colour[0] === brightest) return CHALKS.mulberry;
   const pure = mapChannels(colour, (value) => ((value - dimmest) / (brightest - dimmest + 1e-3)) * 0.9 + 0.1);
   if (pure[2] > 0.95) return mix(pure, CHALKS.ice, 0.3);
   return pure[1] < 0.3 ? mix(pure, CHALKS.pink, 0.3) : pure;
 }
 
-function smudgeSky(board: DryPaper, mask: Mask): void {
+function getSkyChalk(skyColour: Rgb): Rgb {
+  return shift(skyColour, 0, 2);
+}
+
+function smudgeSky(board: DryPaper, sky: ColouredShape, mask: Mask, hasCustomColours: boolean): void {
   const { random } = board;
   board.scribble(mask, { angle: -0.25, gap: 26, reach: 300 }, (path, y) => {
-    const colour = mix(CHALKS.zenith, CHALKS.dusk, clamp(y / 520));
-    board.rub(path, { radius: random(10, 22), colour, pressure: random(0.35, 0.6), within: mask, opacity: 0.24 });
+    const colour = hasCustomColours ? getSkyChalk(sky.colourAt(y)) : mix(CHALKS.zenith, CHALKS.dusk, clamp(y / 520));
+    const radius = random(10, 22);
+    const pressure = random(0.35, 0.6) + (hasCustomColours ? 0.2 : 0);
+    board.rub(path, { radius, colour, pressure, within: mask, opacity: hasCustomColours ? 0.52 : 0.24 });
   });
 }
 
@@ -46,7 +54,7 @@ function dashedRing(board: DryPaper, { points }: ColouredShape, colour: Rgb): vo
   }
 }
 
-function colourIn(board: DryPaper, shape: ColouredShape, mask: Mask, colour: Rgb): void {
+function colourIn(board: DryPaper, shape: ColouredShape, mask: Mask, colour: Rgb, hasCustomColours: boolean): void {
   const { random, sheet } = board;
   const isBright = Boolean(shape.subject || shape.lit);
   const reach = clamp(shape.girth * 1.6, 40, 170);
@@ -55,7 +63,7 @@ function colourIn(board: DryPaper, shape: ColouredShape, mask: Mask, colour: Rgb
   if (shape.girth > 45 && !isBright && shape.kind !== 'cloud') {
     const haze = colour[0] > 0.95 ? CHALKS.magenta : CHALKS.cyan;
     return board.scribble(mask, { angle: (shape.brush ?? -0.6) - 0.15, gap: 13, reach }, (path, y) => {
-      const hazy = mix(chalkAt(y), haze, 0.5);
+      const hazy = mix(chalkAt(y), haze, hasCustomColours ? 0 : 0.5);
       board.rub(path, { radius: random(4, 9), colour: hazy, pressure: random(0.4, 0.62), within: mask, opacity: 0.26 });
     });
   }
@@ -93,10 +101,10 @@ function drawShape(board: DryPaper, shape: ColouredShape, composition: Compositi
   }
 
   const mask = new Mask(shape);
-  if (shape.kind === 'sky') return smudgeSky(board, mask);
+  if (shape.kind === 'sky') return smudgeSky(board, shape, mask, composition.hasCustomColours);
   if (isInk || shape.kind === 'glint' || shape.area < 90) return board.press(mask, isInk ? BOARD : colour);
   if (!shape.veil) board.erase(mask);
-  colourIn(board, shape, mask, colour);
+  colourIn(board, shape, mask, colour, composition.hasCustomColours);
   if (!shape.veil && !shape.bare) outline(board, shape, colour);
 }
 

@@ -17,6 +17,8 @@ interface Block {
   pigment: Float32Array;
   textures: Record<'pool' | 'bloom' | 'sweep' | 'grain' | 'mottle', Float32Array>;
   sun: Point;
+  /** Pigment strength of large scenery washes, from 0 to 1. */
+  broadWashStrength: number;
   random: Random;
 }
 
@@ -80,10 +82,10 @@ function secondSweep(overlap: number): number {
   return smoothstep(0, 0.025, overlap) * (0.14 + 0.2 * (1 - smoothstep(0, 0.22, overlap)));
 }
 
-function strengthOf(shape: ColouredShape, isBroad: boolean): number {
+function getWashStrength(block: Block, shape: ColouredShape, isBroad: boolean): number {
   if (shape.kind === 'eye') return 1.4;
   if (shape.kind === 'shade') return 0.8;
-  return shape.subject ? 0.9 : isBroad ? 0.66 : 0.8;
+  return shape.subject ? 0.9 : isBroad ? block.broadWashStrength : 0.8;
 }
 
 function layWash(block: Block, shape: ColouredShape, hand: number): void {
@@ -95,7 +97,7 @@ function layWash(block: Block, shape: ColouredShape, hand: number): void {
 
   const isBroad = shape.girth > 60 && !shape.subject;
   const turned = roundness(shape, mask, block.sun);
-  const strength = (shape.veil ?? 1) * strengthOf(shape, isBroad);
+  const strength = (shape.veil ?? 1) * getWashStrength(block, shape, isBroad);
   const edgeDarkening = shape.girth > 8 && !bleedOf(shape) ? 1.3 : 0.26;
   const [poolPatch, bloomPatch, warmPatch, rosePatch] = Array.from({ length: 4 }, () => texturePatch(random));
   const rowDensities = Array.from({ length: mask.height }, (_, row) => densityOf(shape.colourAt(mask.y + row)));
@@ -159,7 +161,7 @@ function dry({ pigment, textures: { pool, bloom, grain } }: Block): Sheet {
 }
 
 /** Line and wash. Every shape is a wash of its own, laid slightly off its reserved patch of paper. */
-export function watercolour({ shapes, sun }: Composition, random: Random): Sheet {
+export function watercolour({ shapes, sun, isDark }: Composition, random: Random): Sheet {
   const textures = {
     pool: texture(260, 200, 5),
     bloom: texture(330, 260, 6, 0.52),
@@ -167,7 +169,8 @@ export function watercolour({ shapes, sun }: Composition, random: Random): Sheet
     grain: texture(4.2),
     mottle: texture(46, 46, 3),
   };
-  const block = { pigment: new Float32Array(PIXEL_COUNT * 3), textures, sun, random };
+  const broadWashStrength = isDark ? 0.92 : 0.66;
+  const block = { pigment: new Float32Array(PIXEL_COUNT * 3), textures, sun, broadWashStrength, random };
   for (const shape of shapes) {
     const hand = random(0, 99);
     if (shape.kind !== 'shade') reservePaper(block, shape, hand + 0.6);

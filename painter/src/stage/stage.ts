@@ -20,6 +20,9 @@ export interface Placement {
   flip?: boolean;
 }
 
+/** The `subject` of motif shapes, which media paint with the same emphasis as a scene's subjects. */
+export const MOTIF_SUBJECT_KEY = 'motif';
+
 /** Collects outlines back to front on a 1280×960 page. A medium paints them later. */
 export class Stage {
   readonly shapes: Shape[] = [];
@@ -33,6 +36,11 @@ export class Stage {
     readonly random: Random,
     private currentDepth: Depth,
   ) {}
+
+  /** Creates an empty stage at the current depth that uses `random`. */
+  createChild(random: Random): Stage {
+    return new Stage(random, this.currentDepth);
+  }
 
   /** Sets how far away the next shapes are. Far ones fade a little toward the sky. */
   depth(depth: Depth): void {

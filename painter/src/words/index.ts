@@ -1,0 +1,3 @@
+export type { Recipe } from '../recipe';
+export { readDescription, type ParsedDescription } from './readDescription';
+export { isChildSafe } from './safety';
