@@ -56,3 +56,12 @@ export async function showDeposits(phone: Phone) {
     .evaluate((heading) => heading.scrollIntoView());
   return phone.page.getByTestId('deposit');
 }
+
+/** Checks Home's score badge. */
+export async function expectPoints(phone: Phone, points: number) {
+  await expect(phone.button(new RegExp(`^Money Habits Score: \\w+, ${points} points$`))).toBeVisible();
+}
+
+export function getRadio(phone: Phone, name: string) {
+  return phone.page.getByRole('radio', { name, exact: true });
+}

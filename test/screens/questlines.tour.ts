@@ -1,5 +1,6 @@
 import { demoHistory } from '../../dev/backend/demo/demoHistory';
 import { expect, PRO, test } from '../browser/fixtures';
+import { addCustomStyle } from '../browser/questlineSeeds';
 import { fillLogCash, fillNewQuestline, logCash, openQuestline, showDeposits } from '../browser/questlineSteps';
 import { shoot } from './shoot';
 
@@ -76,19 +77,18 @@ test('a family with no Questline creates one', async ({ account, openPhone }) =>
 test('Questlines with long names and large amounts', async ({ account, openPhone }) => {
   await account.seed((seed) => {
     seed.family({ name: 'The Featherstonehaugh-Cholmondeleys' });
+    addCustomStyle(seed, 'Snowy night in blue and silver chalk');
     const childId = seed.child('Maximiliana Wilhelmina Featherstonehaugh');
     seed.add('jar.add', { childId, jar: 'save', amountMinor: 50_000_000, note: 'Inheritance' });
     const questlineId = seed.questline(LONG_TITLE, 100_000_000, { childId, matchPercent: 50 });
     const note = 'Everything that we found behind the sofa cushions this year';
     seed.add('deposit.log', { questlineId, childId, amountMinor: 22_345_678, withMatch: true, note });
     seed.questline('New bikes', 30_000, { sceneId: 'bike', styleId: 'crayon' });
-    for (const styleId of ['glass', 'papercut']) {
-      const completedId = seed.questline(
-        styleId === 'glass' ? 'A very long day out at the big aquarium' : 'Kite',
-        2000,
-        { styleId },
-      );
-      seed.add('deposit.log', { questlineId: completedId, amountMinor: 2000 });
+    for (const [title, sceneId] of [
+      ['A very long day out at the big funfair', 'funfair'],
+      ['Tent', 'camping'],
+    ] as const) {
+      seed.add('deposit.log', { questlineId: seed.questline(title, 2000, { sceneId }), amountMinor: 2000 });
     }
     seed.add('questline.archive', { questlineId: seed.questline('Trampoline for the back garden', 25_000) });
   });
@@ -107,6 +107,8 @@ test('Questlines with long names and large amounts', async ({ account, openPhone
   await shoot(phone.page, 'questlines-long');
 
   await openQuestline(phone, LONG_TITLE);
+  await shoot(phone.page, 'questline-long');
+
   await expect(await showDeposits(phone)).toHaveCount(2);
   await shoot(phone.page, 'questline-long-deposits');
 

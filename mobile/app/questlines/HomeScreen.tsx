@@ -1,7 +1,5 @@
 import { questlinesOf } from '@paintjar/core';
-import { useIsFocused } from '@react-navigation/native';
 import { useRef, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { PaymentsNotice } from '../../src/components/features/allowance/PaymentsNotice';
 import { ApprovalAlert } from '../../src/components/features/chores/ApprovalAlert';
@@ -11,7 +9,7 @@ import { FeaturedQuestline } from '../../src/components/features/home/FeaturedQu
 import { GoalInvitation } from '../../src/components/features/home/GoalInvitation';
 import { OtherQuestlines } from '../../src/components/features/home/OtherQuestlines';
 import { QuestlinePicker } from '../../src/components/features/home/QuestlinePicker';
-import { KidModeButton } from '../../src/components/features/kidMode/KidModeButton';
+import { QuickActions } from '../../src/components/features/home/QuickActions';
 import { PinResetNotice } from '../../src/components/features/pin/PinResetNotice';
 import { GoalCelebration } from '../../src/components/features/questlines/GoalCelebration';
 import { useGoalCompletion } from '../../src/components/features/questlines/useGoalCompletion';
@@ -26,8 +24,7 @@ import type { RouteProps } from '../../src/navigation/routes';
 export function HomeScreen({ navigation }: RouteProps<'Home'>): ReactElement {
   const { t } = useTranslation();
   const family = useFamily();
-  const tables = useTables('questlines', 'children');
-  const isFocused = useIsFocused();
+  const tables = useTables('questlines');
   const completion = useGoalCompletion(() => navigation.isFocused());
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const [selectedId, setSelectedId] = useState<string | null>(null);
@@ -37,7 +34,6 @@ export function HomeScreen({ navigation }: RouteProps<'Home'>): ReactElement {
   const featured = active.find(({ id }) => id === selectedId) ?? active.at(0);
   // An open sheet stays on its Questline even if another device completes or archives it.
   const sheetQuestline = isSheetOpen && selectedId ? tables.questlines[selectedId] : undefined;
-  const hasChildren = Object.keys(tables.children).length > 0;
 
   function openLogCash(questlineId: string): void {
     dismissToast();
@@ -59,23 +55,14 @@ export function HomeScreen({ navigation }: RouteProps<'Home'>): ReactElement {
       <SyncNotices />
       <PinResetNotice />
       {featured ? (
-        <FeaturedQuestline questline={featured} isAnimated={isFocused} />
+        <FeaturedQuestline questline={featured} />
       ) : (
         <GoalInvitation isFirstGoal={Object.keys(tables.questlines).length === 0} />
       )}
       <ApprovalAlert />
       <PaymentsNotice />
       <OtherQuestlines questlines={active.filter((questline) => questline !== featured)} />
-      {(featured || hasChildren) && (
-        <View className="flex-row flex-wrap gap-3">
-          {featured && <Button variant="secondary" size="sm" icon="add" className="grow" {...newQuestlineAction} />}
-          {hasChildren && (
-            <View className="grow">
-              <KidModeButton />
-            </View>
-          )}
-        </View>
-      )}
+      <QuickActions newQuestlineAction={featured && newQuestlineAction} />
       <FamilyOverview />
       {sheetQuestline && (
         <LogCashSheet

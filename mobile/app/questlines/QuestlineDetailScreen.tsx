@@ -56,7 +56,7 @@ function QuestlineDetail({ questline }: { questline: Questline }): ReactElement 
 
   return (
     <ParentScreen
-      title={questline.title}
+      title={t('questlines.detail.title')}
       actions={<QuestlineMenu questline={questline} />}
       footer={footerByStatus[questline.status]}
       scroll={false}

@@ -1,7 +1,7 @@
 import { LIMITS, type Questline } from '@paintjar/core';
 import type { ReactElement, ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useMoney } from '../../../hooks/useMoney';
 import { useToday } from '../../../hooks/useToday';
 import { useTranslation } from '../../../i18n';
@@ -9,6 +9,9 @@ import { Button, CheckRow, DateInput, FormTextField, MoreOptions, Notice, Sheet 
 import { AmountPad } from '../money/AmountPad';
 import { SourcePicker } from './SourcePicker';
 import { useLogCashForm } from './useLogCashForm';
+
+/** In a shorter window the source picker moves below the keypad, which would otherwise be cut off. */
+const MIN_TALL_WINDOW_HEIGHT = 760;
 
 interface OvershootNoticeProps {
   excessMinor: number;
@@ -45,6 +48,7 @@ export function LogCashSheet({ questline, header, onClose }: LogCashSheetProps):
   const { t } = useTranslation();
   const money = useMoney();
   const today = useToday();
+  const isTallWindow = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
   const { control, overshoot, offeredMatchMinor, ...form } = useLogCashForm(questline, onClose);
   const {
     field: { ref: amountRef, value: amountText, onChange: setAmountText },
@@ -54,6 +58,7 @@ export function LogCashSheet({ questline, header, onClose }: LogCashSheetProps):
   const { field: source } = useController({ control, name: 'childId', rules: { deps: 'amount' } });
   const { field: match } = useController({ control, name: 'isMatchChecked' });
   const { field: date, fieldState: dateState } = useController({ control, name: 'savedOn' });
+  const sourcePicker = <SourcePicker value={source.value} onChange={source.onChange} />;
   const matchLabel = t(offeredMatchMinor > 0 ? 'questlines.sheet.matchAmount' : 'questlines.sheet.match', {
     percent: questline.matchPercent,
     amount: money.format(offeredMatchMinor),
@@ -76,7 +81,7 @@ export function LogCashSheet({ questline, header, onClose }: LogCashSheetProps):
           hasQuickAmounts={!overshoot}
         >
           {overshoot && <OvershootNotice {...overshoot} onChangeAmount={setAmountText} />}
-          <SourcePicker value={source.value} onChange={source.onChange} />
+          {isTallWindow && sourcePicker}
           {form.isMatchOffered && (
             <CheckRow
               plain
@@ -88,6 +93,7 @@ export function LogCashSheet({ questline, header, onClose }: LogCashSheetProps):
             />
           )}
         </AmountPad>
+        {!isTallWindow && sourcePicker}
         <MoreOptions forceOpen={form.hasOptionError}>
           <FormTextField
             control={control}

@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from '../../../i18n';
-import { Columns } from '../../layout';
+import { Columns, useIsWide } from '../../layout';
 import { SectionHeader } from '../../ui';
 import { ChildTotals } from '../kids/ChildTotals';
 import { PaydayCard } from '../payday/PaydayCard';
@@ -9,15 +9,17 @@ import { ScoreBadge } from '../score/ScoreBadge';
 /** Memoised, so that opening and closing Log Cash does not render it again. */
 export const FamilyOverview = memo(function FamilyOverview(): ReactElement {
   const { t } = useTranslation();
+  const isWide = useIsWide();
   return (
     <Columns>
       <>
         <ChildTotals />
-        <PaydayCard />
+        {!isWide && <PaydayCard />}
       </>
       <>
         <SectionHeader title={t('home.score')} />
         <ScoreBadge />
+        {isWide && <PaydayCard />}
       </>
     </Columns>
   );

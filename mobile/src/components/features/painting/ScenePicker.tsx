@@ -1,4 +1,4 @@
-import { isPresetStyle, type SceneId } from '@paintjar/core';
+import { isPresetStyle, SCENE_IDS, type SceneId } from '@paintjar/core';
 import { Image } from 'expo-image';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -7,8 +7,6 @@ import { useTranslation } from '../../../i18n';
 import { Field, ListRow, Sheet, Text } from '../../ui';
 import { sceneName } from './paintingWords';
 import { PictureChoices } from './PictureChoices';
-
-const SCENE_IDS = Object.keys(SCENE_ART) as SceneId[];
 
 interface ScenePickerProps {
   value: SceneId;

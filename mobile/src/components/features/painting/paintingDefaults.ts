@@ -1,8 +1,8 @@
-import { PRESET_STYLE_IDS, type Painting, type PresetStyleId, type SceneId } from '@paintjar/core';
-import { SCENE_ART } from '../../../../assets/paintings';
+import { PRESET_STYLE_IDS, SCENE_IDS, type Painting, type PresetStyleId, type SceneId } from '@paintjar/core';
 import { i18n } from '../../../i18n';
 
-const SCENE_IDS = Object.keys(SCENE_ART) as SceneId[];
+/** The garden suits any goal, so it comes first. */
+const DEFAULT_SCENE_ORDER: SceneId[] = ['garden', ...SCENE_IDS.filter((sceneId) => sceneId !== 'garden')];
 
 /** On a tie, returns the earliest of `candidates`. */
 function findLeastUsed<Id extends string>(candidates: readonly Id[], usedIds: readonly string[]): Id {
@@ -12,7 +12,7 @@ function findLeastUsed<Id extends string>(candidates: readonly Id[], usedIds: re
 
 export function getDefaultScene(paintings: readonly Pick<Painting, 'sceneId'>[]): SceneId {
   const usedIds = paintings.map(({ sceneId }) => sceneId);
-  return findLeastUsed(SCENE_IDS, usedIds);
+  return findLeastUsed(DEFAULT_SCENE_ORDER, usedIds);
 }
 
 export function getDefaultStyle(paintings: readonly Pick<Painting, 'styleId'>[]): PresetStyleId {

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useMoney } from '../../../hooks/useMoney';
+import { useTables } from '../../../hooks/useTables';
 import { useTranslation } from '../../../i18n';
 import { Button, Card, Confetti, Text } from '../../ui';
-import { KeepsakeActions } from '../keepsakes/KeepsakeActions';
+import { SaveToPhotosButton } from '../keepsakes/SaveToPhotosButton';
 import { FullScreenDialog } from '../painting/FullScreenDialog';
 import { RevealedPainting } from '../painting/RevealedPainting';
 import type { GoalCompletion } from './useGoalCompletion';
@@ -11,30 +12,31 @@ import type { GoalCompletion } from './useGoalCompletion';
 export function GoalCelebration({ questline, fromSavedMinor, onClose }: GoalCompletion): ReactElement {
   const { t } = useTranslation();
   const { format } = useMoney();
+  const painting = useTables('paintings').paintings[questline.paintingId];
   return (
     <FullScreenDialog label={t('questlines.celebration.title')} onClose={onClose}>
-      <ScrollView contentContainerClassName="grow justify-center" alwaysBounceVertical={false}>
-        <View className="w-full max-w-[560px] gap-5 self-center p-4">
-          <View className="gap-1 px-2">
-            <Text role="heading" aria-level={2} variant="amount" className="text-center">
-              {t('questlines.celebration.title')}
-            </Text>
-            <Text tone="soft" className="text-center">
-              {t('questlines.celebration.message', { amount: format(questline.savedMinor) })}
-            </Text>
+      <ScrollView contentContainerClassName="grow" alwaysBounceVertical={false}>
+        <View className="w-full max-w-[640px] grow gap-2 self-center p-4">
+          <View className="grow justify-center gap-4 pb-2">
+            <Card className="rounded-[24px] p-2">
+              <RevealedPainting questline={questline} fromSavedMinor={fromSavedMinor} className="rounded-row" />
+              <Text variant="strong" className="pb-1 pt-2.5 text-center">
+                {questline.title}
+              </Text>
+            </Card>
+            <View className="gap-1 px-2">
+              <Text role="heading" aria-level={2} variant="amount" className="text-center">
+                {t('questlines.celebration.title')}
+              </Text>
+              <Text tone="soft" className="text-center">
+                {t('questlines.celebration.message', { amount: format(questline.savedMinor) })}
+              </Text>
+            </View>
           </View>
-          <Card className="gap-3 rounded-hero p-2 pb-3">
-            <RevealedPainting questline={questline} fromSavedMinor={fromSavedMinor} className="rounded-row" />
-            <Text variant="heading" className="text-center">
-              {questline.title}
-            </Text>
-          </Card>
-          <KeepsakeActions questline={questline} />
+          <SaveToPhotosButton painting={painting} />
+          <Button variant="secondary" label={t('common.done')} onPress={onClose} />
         </View>
       </ScrollView>
-      <View className="w-full max-w-[560px] self-center px-4 py-3">
-        <Button label={t('common.done')} onPress={onClose} />
-      </View>
       <Confetti />
     </FullScreenDialog>
   );

@@ -5,13 +5,12 @@ import { useProGate } from '../../../hooks/useProGate';
 import { useTables } from '../../../hooks/useTables';
 import { useTranslation } from '../../../i18n';
 import { Columns } from '../../layout';
-import { Avatar, ListRow, Notice, ProBadge, SectionHeader } from '../../ui';
+import { ListRow, Notice, ProBadge, SectionHeader } from '../../ui';
 import { Contributions } from '../deposits/Contributions';
-import { KeepsakeActions } from '../keepsakes/KeepsakeActions';
 import { Forecast } from './Forecast';
 import { MilestoneStrip } from './MilestoneStrip';
+import { PaintingActions } from './PaintingActions';
 import { PaintingCard } from './PaintingCard';
-import { useChild } from './useChild';
 
 function MatchBoostRow({ percent }: { percent: number }): ReactElement {
   const { t } = useTranslation();
@@ -41,7 +40,7 @@ export const QuestlineOverview = memo(function QuestlineOverview({
 }: QuestlineOverviewProps): ReactElement {
   const { t } = useTranslation();
   const painting = useTables('paintings').paintings[questline.paintingId];
-  const owner = useChild(questline.childId);
+  const isFinished = questline.completedAt !== null;
   const isActive = questline.status === 'active';
 
   return (
@@ -50,25 +49,24 @@ export const QuestlineOverview = memo(function QuestlineOverview({
         <Notice tone="soft" icon="archive" message={t('questlines.detail.archived')} />
       )}
       <PaintingCard questline={questline} painting={painting} isAnimated={isAnimated} />
-      {!isActive && <KeepsakeActions questline={questline} />}
+      {isFinished && <PaintingActions questline={questline} />}
       <MilestoneStrip painting={painting} />
-      {owner && (
-        <ListRow
-          leading={<Avatar name={owner.name} colour={owner.colour} size={36} />}
-          title={t('questlines.detail.owner', { name: owner.name })}
-        />
-      )}
-      {isActive && questline.matchPercent > 0 && <MatchBoostRow percent={questline.matchPercent} />}
       {isActive ? (
         <Columns>
           <>
             <Forecast questline={questline} />
-            <KeepsakeActions questline={questline} />
+            {questline.matchPercent > 0 && <MatchBoostRow percent={questline.matchPercent} />}
           </>
           <Contributions questlineId={questline.id} />
         </Columns>
       ) : (
         <Contributions questlineId={questline.id} />
+      )}
+      {!isFinished && (
+        <>
+          <SectionHeader title={t('questlines.detail.painting')} />
+          <PaintingActions questline={questline} />
+        </>
       )}
       <SectionHeader title={t('questlines.deposits.title')} />
     </View>
