@@ -74,6 +74,7 @@ export function Screen({
           ref={scrollRef}
           bottomOffset={(footer ? footerHeight : 0) + ROOM_FOR_ERROR}
           keyboardShouldPersistTaps="handled"
+          tabIndex={0}
           style={{ flex: 1 }}
           contentContainerStyle={{ flexGrow: 1, ...homeBar }}
         >
