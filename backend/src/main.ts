@@ -1,6 +1,6 @@
 import { readReleaseSettings, SettingsError } from './common/settings';
 import { smtpMailSender } from './messaging/smtp';
-import { createWorkerPainter } from './painter/worker-painter';
+import { createWorkerPainter } from './paint-styles/worker-painter';
 import { start } from './start';
 
 async function main(): Promise<void> {

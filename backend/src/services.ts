@@ -1,5 +1,5 @@
 import type { MailSender, SmsSender } from './messaging/senders';
-import type { Painter } from './painter/painter';
+import type { Painter } from './paint-styles/painter.interface';
 
 /** What an entry point hands in. */
 export interface Services {

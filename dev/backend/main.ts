@@ -1,5 +1,5 @@
 import { networkInterfaces } from 'node:os';
-import { createWorkerPainter } from '@paintjar/backend/src/painter/worker-painter';
+import { createWorkerPainter } from '@paintjar/backend/src/paint-styles/worker-painter';
 import { start } from '@paintjar/backend/src/start';
 import { NoDatabaseError } from '../../test/support/postgres';
 import { signIn } from '../../test/support/signIn';

@@ -1,6 +1,6 @@
 import { USUAL_SIGN_IN_LIMITS } from '../../backend/src/auth/sign-in-limits';
 import type { SmsSender } from '../../backend/src/messaging/senders';
-import { createWorkerPainter } from '../../backend/src/painter/worker-painter';
+import { createWorkerPainter } from '../../backend/src/paint-styles/worker-painter';
 import type { Services } from '../../backend/src/services';
 import { start } from '../../backend/src/start';
 import type { EntryMessage, EntryOptions } from './server';

@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import sharp from 'sharp';
-import type { Painter, Recipe } from '../../backend/src/painter/painter';
+import type { Painter, Recipe } from '../../backend/src/paint-styles/painter.interface';
 
 /** A description that contains one of these words selects that behaviour. */
 export const STUB_WORDS = { refused: 'forbidden', notUnderstood: 'gibberish', delayed: 'slowly', failing: 'broken' };

@@ -10,7 +10,7 @@ import {
 } from '@paintjar/core';
 import { ApiError } from '../common/api-error';
 import type { Prisma } from '../generated/prisma/client';
-import type { ParsedDescription } from '../painter/painter';
+import type { ParsedDescription } from './painter.interface';
 import { getImagePath, ImagesService } from '../paintings/images.service';
 import { lockAccount } from '../prisma/lock-account';
 import { PrismaService } from '../prisma/prisma.service';

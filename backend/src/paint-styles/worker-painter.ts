@@ -3,7 +3,7 @@ import { Logger } from '@nestjs/common';
 import { Semaphore } from 'async-mutex';
 import Piscina from 'piscina';
 import { describeFailure } from '../common/logging';
-import type { Painter } from './painter';
+import type { Painter } from './painter.interface';
 
 /** Runs the painter in worker threads, which start on first use. The main thread never loads it. */
 export function createWorkerPainter(): Painter {

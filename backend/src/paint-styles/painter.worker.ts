@@ -1,6 +1,6 @@
 import type { SceneId } from '@paintjar/core';
 import * as painter from '@paintjar/painter';
-import type { ParseResult, Recipe } from './painter';
+import type { ParseResult, Recipe } from './painter.interface';
 
 export function parseDescription(description: string): ParseResult {
   if (!painter.isChildSafe(description)) return 'descriptionRefused';
