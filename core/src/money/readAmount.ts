@@ -77,6 +77,9 @@ function toMinor(text: string, currency: string, locale: string): number | Amoun
   const whole = mark < 0 ? number : number.slice(0, mark);
   const fraction = mark < 0 ? '' : number.slice(mark + 1);
   if (/\D/.test(fraction) || (/\D/.test(whole) && !GROUPED.test(whole))) return 'amountUnreadable';
+  // An extra mark must not turn a fraction into a group: `1.275.` is not 1275.
+  if (mark >= 0 && whole.includes(number[mark])) return 'amountUnreadable';
+  if (!fraction && findDecimalMark(whole, decimals, locale) !== -1) return 'amountAmbiguous';
 
   const surplus = fraction.slice(decimals);
   const mayBeThousands = GROUPED.test(number);

@@ -26,6 +26,7 @@ describe('reading an amount', () => {
     ['.5', 'USD', 'en-US', 50],
     ['$.50', 'USD', 'en-US', 50],
     ['5.', 'USD', 'en-US', 500],
+    ['1,234.', 'USD', 'en-US', 123400],
     ['5 usd', 'USD', 'en-US', 500],
     ['US$5', 'USD', 'en-US', 500],
     ['kr. 50', 'DKK', 'da-DK', 5000],
@@ -52,6 +53,10 @@ describe('reading an amount', () => {
     ['1.000', 'USD', 'amountTooPrecise'],
     ['500.5', 'JPY', 'amountNotWhole'],
     ['1,275', 'JOD', 'amountAmbiguous'],
+    ['1.275.', 'JOD', 'amountUnreadable'],
+    ['1.275,', 'JOD', 'amountAmbiguous'],
+    ['5.500.5', 'USD', 'amountUnreadable'],
+    ['1,234,56', 'USD', 'amountUnreadable'],
     ['€5', 'USD', 'amountOtherCurrency'],
     ['1000000.01', 'USD', 'amountTooLarge'],
   ])('refuses %j in %s as %s', (text, currency, problem) => {
@@ -74,6 +79,33 @@ describe('reading an amount', () => {
       }),
       { seed: 1, numRuns: 2000 },
     );
+  });
+
+  it('reads every amount up to the entry limit exactly, with either decimal mark', () => {
+    const parts = [fc.integer({ min: 1, max: 999_999 }), fc.nat(99), fc.constantFrom('.', ',')] as const;
+    fc.assert(
+      fc.property(...parts, locales, (major, cents, decimalMark, locale) => {
+        const text = `${major}${decimalMark}${String(cents).padStart(2, '0')}`;
+        expect(readAmount(text, 'USD', locale)).toEqual({ ok: true, minor: major * 100 + cents });
+      }),
+      { seed: 3, numRuns: 2000 },
+    );
+  });
+
+  it('never reads a different amount because of a trailing mark', () => {
+    const numbers = fc.stringMatching(/^\d{1,3}([.,]\d{1,3}){0,2}$/);
+    fc.assert(
+      fc.property(numbers, fc.constantFrom('.', ',', '٫'), currencies, locales, (text, mark, currency, locale) => {
+        const withMark = readAmount(text + mark, currency, locale);
+        fc.pre(withMark.ok);
+        expect(withMark).toEqual(readAmount(text, currency, locale));
+      }),
+      { seed: 4, numRuns: 2000 },
+    );
+  });
+
+  it('refuses a text of a million characters', () => {
+    expect(readAmount('1,'.repeat(500_000), 'USD', 'en-US')).toEqual({ ok: false, problem: 'amountUnreadable' });
   });
 
   it('answers any text with whole minor units or a cause', () => {
