@@ -1,5 +1,6 @@
 import type { Books } from '../changes/books';
 import { refuse } from '../changes/refusal';
+import type { Row } from '../model/tables';
 import { currencyDecimals } from '../money/currency';
 
 const TABLES_WITH_AMOUNTS = [
@@ -20,16 +21,28 @@ export function sameFaceValue(minor: number, from: string, to: string): number |
   return minor % factor === 0 ? minor / factor : null;
 }
 
+/** True for an amount that is never shown or paid. A parent cannot edit it, so it must not block a currency change. */
+function isInternalAmount(row: Row, field: string): boolean {
+  return (
+    field === 'promisedMinor' || ('isRemoved' in row && row.isRemoved) || ('state' in row && row.state === 'rejected')
+  );
+}
+
 export function rescaleAmounts(books: Books, from: string, to: string): void {
-  if (currencyDecimals(from) === currencyDecimals(to)) return;
+  const lostDecimals = currencyDecimals(from) - currencyDecimals(to);
+  if (lostDecimals === 0) return;
+
+  function rescaleField(row: Row, field: string, minor: number): number {
+    const exactMinor = sameFaceValue(minor, from, to);
+    if (exactMinor !== null) return exactMinor;
+    return isInternalAmount(row, field) ? Math.ceil(minor / 10 ** lostDecimals) : refuse('fractionWouldBeLost');
+  }
+
   for (const table of TABLES_WITH_AMOUNTS) {
     for (const row of books.every(table)) {
       const amounts = Object.entries(row)
         .filter(([field]) => field.endsWith('Minor'))
-        .map(
-          ([field, minor]) =>
-            [field, sameFaceValue(minor as number, from, to) ?? refuse('fractionWouldBeLost')] as const,
-        );
+        .map(([field, minor]) => [field, rescaleField(row, field, minor as number)] as const);
       books.update(table, row, Object.fromEntries(amounts));
     }
   }

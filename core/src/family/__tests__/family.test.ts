@@ -50,6 +50,33 @@ describe('changing currency', () => {
     expect([familyOf(family.state)?.currency, family.balance('save')]).toEqual(['USD', 2000]);
   });
 
+  it('ignores the fraction of a deleted match', async () => {
+    const questlineId = await family.goal(10000, { matchPercent: 50 });
+    const matchedId = await family.do('deposit.log', { questlineId, amountMinor: 100, withMatch: true });
+    await family.do('deposit.delete', { depositId: matchedId });
+    expect(await family.refusalOf('family.edit', { currency: 'JPY' })).toBeNull();
+  });
+
+  it("ignores the fraction of a removed chore's reward", async () => {
+    await family.do('chore.remove', { choreId: await family.chore(50) });
+    expect(await family.refusalOf('family.edit', { currency: 'JPY' })).toBeNull();
+  });
+
+  it("ignores the fraction of a rejected mark's reward", async () => {
+    const choreId = await family.chore(50);
+    await family.do('chore.mark', { choreId, rewardMinor: 50 });
+    await family.do('chore.reject', { choreId, period: '2027-01-04' });
+    await family.do('chore.edit', { choreId, rewardMinor: 100 });
+    expect(await family.refusalOf('family.edit', { currency: 'JPY' })).toBeNull();
+  });
+
+  it("is refused for the fraction of a pending mark's reward", async () => {
+    const choreId = await family.chore(50);
+    await family.do('chore.mark', { choreId, rewardMinor: 50 });
+    await family.do('chore.edit', { choreId, rewardMinor: 100 });
+    expect(await family.refusalOf('family.edit', { currency: 'JPY' })).toEqual({ code: 'fractionWouldBeLost' });
+  });
+
   it('refuses an amount that was queued with other decimals', async () => {
     const queue = () =>
       family.change('jar.add', { childId: family.childId, jar: 'save', amountMinor: 500, note: 'Gift' });
@@ -59,4 +86,14 @@ describe('changing currency', () => {
     await family.do('family.edit', { currency: 'JPY' });
     expect(await family.send(second)).toEqual({ ok: false, refusal: { code: 'currencyChanged' } });
   });
+});
+
+it('records the time of a PIN reset for the other devices', async () => {
+  await family.do('family.edit', { pinHash: 'salt:new', isPinReset: true });
+  expect(familyOf(family.state)).toMatchObject({ pinHash: 'salt:new', pinResetAt: family.now });
+});
+
+it('records no reset for an ordinary PIN change', async () => {
+  await family.do('family.edit', { pinHash: 'salt:new' });
+  expect(familyOf(family.state)).toMatchObject({ pinHash: 'salt:new', pinResetAt: null });
 });
