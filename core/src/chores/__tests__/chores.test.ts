@@ -104,3 +104,25 @@ it("puts a mark on the family's day, not on UTC's", async () => {
   await mark();
   expect(approvalQueue(family.state)[0].mark.period).toBe(MONDAY);
 });
+
+describe('a daily chore that becomes weekly after marks on Monday and Tuesday', () => {
+  beforeEach(async () => {
+    await mark({ approve: true });
+    family.on(TUESDAY);
+    await mark();
+    await family.do('chore.edit', { choreId, repeat: 'weekly' });
+  });
+
+  it("counts as done for that week once Tuesday's mark is approved", async () => {
+    await family.do('chore.approve', { choreId, period: TUESDAY });
+    expect(statusOn('2027-01-06')).toBe('approved');
+  });
+
+  it("is not offered that week while Tuesday's mark is pending", () => {
+    expect(statusOn('2027-01-06')).toBe('notToday');
+  });
+
+  it('is offered the next week', () => {
+    expect(statusOn('2027-01-11')).toBe('todo');
+  });
+});
