@@ -77,10 +77,33 @@ describe('5 % interest on 100.00 with a Saturday allowance of 10.00', () => {
 
   it.each([
     ['2027-05-07', 10000],
+    ['2027-05-08', 11500],
     ['2027-05-24', 14728],
     ['2027-07-26', 24321],
   ])('compounds before the allowance, next opened on %s', async (day, balance) => {
     expect(await saveAfterOpening(day)).toBe(balance);
+  });
+
+  it('dates each payment on its due day, interest first', async () => {
+    await saveAfterOpening('2027-05-16');
+    const payments = family.rows('jarTransactions').slice(1);
+    payments.sort((a, b) => a.createdAt.localeCompare(b.createdAt));
+    expect(payments.map(({ createdAt, kind, amountMinor }) => [createdAt.slice(5, 10), kind, amountMinor])).toEqual([
+      ['05-08', 'interest', 500],
+      ['05-08', 'allowance', 1000],
+      ['05-15', 'interest', 575],
+      ['05-15', 'allowance', 1000],
+    ]);
+  });
+
+  it('reports the interest dates beyond the latest eight as skipped', () => {
+    const [{ interest }] = duePayments(family.state, '2027-07-26', true);
+    expect(interest.skipped).toEqual(['2027-05-08', '2027-05-15', '2027-05-22', '2027-05-29']);
+  });
+
+  it('pays due interest at the old rate before an edit', async () => {
+    await family.on('2027-05-09').do('interest.set', { childId: family.childId, weeklyRateBp: 1000 });
+    expect(family.balance('save')).toBe(11500);
   });
 
   it('waits while Pro is off and catches up when it is back', async () => {
@@ -104,4 +127,18 @@ it('stops interest at a thousand million', () => {
 
 it('projects 100.00 at 10 % past 14,000 in a year', () => {
   expect(interestProjection(10000, 1000, 'USD', 52)[52]).toBeGreaterThan(1_400_000);
+});
+
+it('rounds interest down', () => {
+  expect(weeklyInterest(199, 100, 'USD')).toBe(1);
+});
+
+it.each([
+  ['07:59', 0],
+  ['08:00', 500],
+])("pays an allowance from midnight in the family's time zone, at %s UTC", async (time, expectedMinor) => {
+  family = await TestFamily.start({ timeZone: 'America/Los_Angeles' });
+  await setAllowance(500, 6);
+  await family.on('2027-01-09', time).do('payments.settle', {});
+  expect(family.balance('save')).toBe(expectedMinor);
 });

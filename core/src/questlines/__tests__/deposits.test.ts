@@ -117,3 +117,17 @@ it("undoes a deposit from the jar's history, once", async () => {
   expect(standing()).toEqual([3000, 0, 0]);
   expect(undos()).toEqual([null, null]);
 });
+
+it('accepts a late deposit into a completed goal, with no second award', async () => {
+  const { family, goal, log } = await saving(1000);
+  await log(1000);
+  await log(300);
+  expect([goal().status, goal().savedMinor, family.points]).toEqual(['completed', 1300, 24]);
+});
+
+it("records the match of a child's deposit as the family's money, rounded half up", async () => {
+  const { family, log } = await saving(10000, 50);
+  await log(1001, { withMatch: true, childId: family.childId });
+  const match = family.rows('deposits').find(({ isMatch }) => isMatch);
+  expect(match).toMatchObject({ amountMinor: 501, source: 'family', childId: null });
+});

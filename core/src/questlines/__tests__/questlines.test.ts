@@ -1,4 +1,4 @@
-import { contributionsTo, recentPace, weeklyToMeetTarget } from '../..';
+import { contributionsTo, jarsOf, recentPace, weeklyToMeetTarget } from '../..';
 import { TestFamily } from '../../../test/testFamily';
 
 let family: TestFamily;
@@ -64,4 +64,17 @@ it('says who gave what', async () => {
     { giver: 'child', childId: family.childId, amountMinor: 1200 },
     { giver: 'match', childId: null, amountMinor: 100 },
   ]);
+});
+
+it('completes when the target is lowered below the savings', async () => {
+  await family.do('questline.edit', { questlineId, targetMinor: 1500 });
+  expect(goal()).toMatchObject({ status: 'completed', savedMinor: 2000, bestMilestone: 100 });
+});
+
+it("refunds each child's own deposits, without their matches", async () => {
+  const siblingId = await family.do('child.add', { name: 'Kit', colour: '#112233' });
+  await family.do('jar.add', { childId: siblingId, jar: 'save', amountMinor: 700, note: 'Gift' });
+  await family.do('deposit.log', { questlineId, amountMinor: 650, childId: siblingId, withMatch: true });
+  await family.do('questline.delete', { questlineId, refund: true });
+  expect([family.balance('save'), jarsOf(family.state, siblingId).save.balanceMinor]).toEqual([3000, 700]);
 });

@@ -66,3 +66,15 @@ it('charts the last twelve weeks', async () => {
   const points = pointsByWeek(chartWeeks(dayInWeek(13), 'UTC'), family.rows('scoreEvents'));
   expect(points).toEqual([2, 0, 0, 0, 0, 0, 0, 0, 0, 0, 0, 4]);
 });
+
+it('does not count a match toward the streak', async () => {
+  await family.do('questline.edit', { questlineId, matchPercent: 50 });
+  await depositIn(1, { withMatch: true });
+  expect(scoreOf(family.state)!.weeklyDeposits).toEqual([1]);
+});
+
+it("assigns a deposit to the week of the family's time zone", async () => {
+  await family.do('family.edit', { timeZone: 'Pacific/Auckland' });
+  await family.on('2027-01-10', '11:00').do('deposit.log', { questlineId, amountMinor: 100 });
+  expect(scoreOf(family.state)!.firstWeek).toBe('2027-01-11');
+});
