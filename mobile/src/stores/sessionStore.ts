@@ -6,6 +6,7 @@ import * as authApi from '../services/authApi';
 import { ApiError, setCredentials } from '../services/http';
 import { eraseAccount, secretKey } from '../sync/storage/keys';
 import { closeFamily, openFamily } from './familyStore';
+import { cancelReminder } from './reminderStore';
 
 export { accountKey } from '../sync/storage/keys';
 
@@ -39,9 +40,11 @@ function store(session: StoredSession): Promise<void> {
 }
 
 async function erase(userId: string, endedBecause: Session['endedBecause']): Promise<void> {
-  const { storage, secrets, images } = services().device;
+  const { storage, secrets, images, documents } = services().device;
   await eraseAccount(userId, storage, secrets);
   await images.clear(userId);
+  documents.clearSharedFiles();
+  await cancelReminder();
   await (endedBecause ? store({ account: null, endedBecause }) : storage.remove([SESSION_KEY]));
 }
 
