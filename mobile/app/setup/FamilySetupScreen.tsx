@@ -1,10 +1,13 @@
-import { useCallback, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import type { ChildProfile } from '../../src/components/features/kids/ChildSheet';
 import { NewPin } from '../../src/components/features/pin/NewPin';
 import { resolveTimeZone } from '../../src/components/features/settings/timeZoneOptions';
 import { ChildrenStep } from '../../src/components/features/setup/ChildrenStep';
 import { FamilyStep, type FamilyDetails } from '../../src/components/features/setup/FamilyStep';
 import { StepScreen } from '../../src/components/features/setup/StepScreen';
+import { IconWell } from '../../src/components/ui';
+import { useBackHandler } from '../../src/hooks/useBackHandler';
 import { deviceCurrency, deviceTimeZone, useTranslation } from '../../src/i18n';
 import { problemText } from '../../src/i18n/problemText';
 import { submit } from '../../src/stores/familyStore';
@@ -20,7 +23,8 @@ export function FamilySetupScreen(): ReactElement {
   const [pinHash, setPinHash] = useState('');
   const [profiles, setProfiles] = useState<ChildProfile[]>([]);
   const [error, setError] = useState<string>();
-  const goBack = useCallback(() => setStep((current) => (current === 'children' ? 'pin' : 'family')), []);
+  const goBack = (): void => setStep(step === 'children' ? 'pin' : 'family');
+  useBackHandler(goBack, step !== 'family');
 
   function saveDetails(submittedDetails: FamilyDetails): void {
     setDetails(submittedDetails);
@@ -43,8 +47,16 @@ export function FamilySetupScreen(): ReactElement {
   if (step === 'family') return <FamilyStep initialDetails={details} onSubmit={saveDetails} />;
   if (step === 'pin') {
     return (
-      <StepScreen stepNumber={2} title={t('setup.pin.title')} hint={t('setup.pin.hint')} onBack={goBack}>
-        <NewPin onChosen={savePin} />
+      <StepScreen
+        stepNumber={2}
+        picture={<IconWell icon="lock-closed" size="lg" />}
+        title={t('setup.pin.title')}
+        hint={t('setup.pin.hint')}
+        onBack={goBack}
+      >
+        <View className="grow justify-center">
+          <NewPin onChosen={savePin} />
+        </View>
       </StepScreen>
     );
   }

@@ -1,16 +1,18 @@
-import { useEffect, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
-import { BackHandler, View } from 'react-native';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 import { useTranslation } from '../../../i18n';
 import { Screen } from '../../layout';
 import { IconButton, Text } from '../../ui';
 
 const STEP_COUNT = 3;
+/** Below this window height, `picture` is omitted so that the controls fit. */
+const COMPACT_HEIGHT = 720;
 
 interface StepScreenProps extends PropsWithChildren {
   stepNumber: number;
   title: string;
   hint: string;
-  picture?: ReactNode;
+  picture: ReactNode;
   footer?: ReactNode;
   onBack?: () => void;
 }
@@ -25,21 +27,13 @@ export function StepScreen({
   children,
 }: StepScreenProps): ReactElement {
   const { t } = useTranslation();
-
-  // There is no navigator here to handle Android's Back button.
-  useEffect(() => {
-    if (!onBack) return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onBack();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onBack]);
+  const { height } = useWindowDimensions();
+  const isCompact = height < COMPACT_HEIGHT;
 
   return (
     <Screen
       narrow
-      className="gap-5"
+      className={isCompact ? 'gap-3' : 'gap-5'}
       leading={onBack && <IconButton icon="chevron-back" label={t('common.back')} onPress={onBack} />}
       actions={
         <Text variant="label" tone="soft" className="pr-1">
@@ -49,7 +43,7 @@ export function StepScreen({
       footer={footer}
     >
       <View className="items-center gap-1.5">
-        {picture}
+        {!isCompact && <View className="mb-2">{picture}</View>}
         <Text role="heading" variant="title" className="text-center">
           {title}
         </Text>
