@@ -21,7 +21,6 @@ function PaymentLine({ summary, name }: { summary: PaymentSummary; name: string 
             count: skippedDates.length,
             first: formatDay(skippedDates[0], 'short'),
             last: formatDay(skippedDates[skippedDates.length - 1], 'short'),
-            limit: LIMITS.catchUps,
           })}
         </Text>
       )}
@@ -44,6 +43,11 @@ export function PaymentsNotice(): ReactElement | null {
         {summaries.map((summary, index) => (
           <PaymentLine key={index} summary={summary} name={children[summary.childId].name} />
         ))}
+        {summaries.some(({ skippedDates }) => skippedDates.length > 0) && (
+          <Text variant="caption" tone="soft">
+            {t('chores.payments.limit', { limit: LIMITS.catchUps })}
+          </Text>
+        )}
       </View>
       <IconButton
         icon="close"

@@ -1,6 +1,6 @@
 import { approvalQueue, dayOf } from '@paintjar/core';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useFamily } from '../../../hooks/useFamily';
 import { useMoney } from '../../../hooks/useMoney';
 import { useTables } from '../../../hooks/useTables';
@@ -12,6 +12,7 @@ import { Button, Card, CountBadge, IconButton, Text } from '../../ui';
 import { useChoreDecisions } from './useChoreDecisions';
 
 const PAGE_SIZE = 6;
+const MIN_WIDTH_FOR_ICONS = 360;
 
 export function ApprovalQueue(): ReactElement | null {
   const { t } = useTranslation();
@@ -20,10 +21,12 @@ export function ApprovalQueue(): ReactElement | null {
   const { timeZone } = useFamily();
   const tables = useTables('children', 'chores', 'choreCompletions');
   const { approveMarks, rejectMark } = useChoreDecisions();
+  const { width, fontScale } = useWindowDimensions();
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   const queue = approvalQueue(tables);
   if (queue.length === 0) return null;
 
+  const showIcons = width / fontScale >= MIN_WIDTH_FOR_ICONS;
   const marks = queue.map(({ mark }) => mark);
   const totalMinor = marks.reduce((sum, { rewardMinor }) => sum + rewardMinor, 0);
   return (
@@ -38,9 +41,9 @@ export function ApprovalQueue(): ReactElement | null {
         const { name } = tables.children[mark.childId];
         const { title, icon } = chore;
         return (
-          <View key={mark.id} className="flex-row items-center gap-2">
-            <ChoreArt icon={icon} size={44} />
-            <View className="ml-1 flex-1">
+          <View key={mark.id} className="flex-row items-center gap-2.5">
+            {showIcons && <ChoreArt icon={icon} size={44} />}
+            <View className="flex-1">
               <Text variant="strong">{title}</Text>
               <Text variant="caption" tone="soft">
                 {[name, friendlyDay(dayOf(mark.markedAt, timeZone), today), money.format(mark.rewardMinor)].join(' · ')}
