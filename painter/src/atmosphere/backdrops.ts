@@ -39,7 +39,10 @@ export const AURORA = defineBackdrop((stage, { recipe }, options) => {
       return [x, 330 - band * 85 + 52 * Math.sin(x / 150 + band * 1.1)];
     });
     for (const height of [110, 46]) {
-      const upperEdge = lowerEdge.map(([x, y]): Point => [x + 10, y - height * stage.random(0.6, 1.1)]);
+      const upperEdge = lowerEdge.map(([x, y]): Point => [
+        x + 10,
+        y - height * (0.75 + 0.35 * Math.sin(x / 70 + band)),
+      ]);
       stage.fill([...lowerEdge, ...upperEdge.reverse()], role, { ...options, veil: 0.55 });
     }
   }

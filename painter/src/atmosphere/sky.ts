@@ -64,8 +64,10 @@ export function drawSky(stage: Stage, { scene, recipe, sun }: Surroundings): voi
   if (hasStars && !hiddenSkyElements.includes('stars')) starfield(stage, scene.sky);
 
   const body = getCelestialBody(recipe);
+  // A space scene draws its own moon, so night adds no second one unless it is a requested motif.
+  const isMoon = body === 'moon' && (scene.setting !== 'space' || recipe.motifs.includes('moon'));
   stage.at(...sun, { size: scene.setting === 'outdoors' ? 1 : 0.55 }, () => {
-    if (body) sunOrMoon(stage, body === 'moon');
+    if (body) sunOrMoon(stage, isMoon);
     if (body === 'sun' && (light === 'sunny' || light === 'sunrise')) drawSunRays(stage);
   });
 

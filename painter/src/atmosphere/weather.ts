@@ -129,8 +129,14 @@ function defineClouds(clouds: MotifDefinition): Effect {
   };
 }
 
+/** An overlay is drawn in front of the scenery. Indoors it is limited to the wall and window. */
 function defineOverlay(definition: MotifDefinition): Effect {
-  return { onTop: (stage, surroundings) => drawPattern(stage, surroundings, definition) };
+  return {
+    onTop(stage, surroundings) {
+      const habitat = surroundings.scene.setting === 'indoors' ? 'air' : definition.habitat;
+      drawPattern(stage, surroundings, { ...definition, habitat });
+    },
+  };
 }
 
 function drawSnowCap(stage: Stage, { kind, contour }: Shape, { scene }: Surroundings): void {

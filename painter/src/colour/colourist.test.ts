@@ -31,6 +31,14 @@ it.each(['sky', 'water', 'ground'] as const)('applies a tint to the %s', (part) 
   expect(Math.abs(hue - PURPLE_HUE)).toBeLessThan(HUE_TOLERANCE_DEGREES);
 });
 
+it('does not lighten yellow ground to white', () => {
+  const groundShapes = composeShapes(sceneById('bike'), { colours: ['yellow'] }).filter(
+    (shape) => getSceneryPart(shape) === 'ground',
+  );
+  const chromas = groundShapes.map((shape) => appearance(shape.colourAt(shape.box.centreY)).chroma);
+  expect(Math.min(...chromas)).toBeGreaterThan(0.08);
+});
+
 it('applies a water tint to the ground in a scene without water', () => {
   const hue = getPartHue('bike', 'ground', { tints: { water: ['purple'] } });
   expect(Math.abs(hue - PURPLE_HUE)).toBeLessThan(HUE_TOLERANCE_DEGREES);

@@ -99,9 +99,7 @@ export class Colourist {
     // Subjects take only part of the cast, so they still stand out at night.
     const castStrength = shape.lit || shape.kind === 'shade' || role === 'window' ? 0 : 0.3;
     const colour = mix(base, multiplyColours(base, LIGHTS[this.recipe.light].cast), castStrength);
-    if (role.startsWith(NAMED_COLOUR_PREFIX)) return colour;
-    const { gradeColour, subjectStrength } = MOODS[this.recipe.mood];
-    return mix(colour, gradeColour(colour), subjectStrength);
+    return role.startsWith(NAMED_COLOUR_PREFIX) ? colour : this.applySubjectMood(colour);
   }
 
   private getSceneryColour(role: string, shape: Shape): Rgb {
@@ -111,7 +109,12 @@ export class Colourist {
     const ignoresLight = shape.lit || shape.kind === 'shade' || role === 'window';
     const weatherStrength = shape.kind === 'cloud' ? CLOUD_WEATHER_STRENGTH : WEATHER_STRENGTH_BY_DEPTH[shape.depth];
     const colour = ignoresLight ? recoloured : this.applyWeather(this.applyLight(recoloured, shape), weatherStrength);
-    return MOODS[this.recipe.mood].gradeColour(colour);
+    return shape.lit ? this.applySubjectMood(colour) : MOODS[this.recipe.mood].gradeColour(colour);
+  }
+
+  private applySubjectMood(colour: Rgb): Rgb {
+    const { gradeColour, subjectStrength } = MOODS[this.recipe.mood];
+    return mix(colour, gradeColour(colour), subjectStrength);
   }
 
   private applyLight(colour: Rgb, shape: Shape): Rgb {

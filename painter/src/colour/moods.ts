@@ -3,7 +3,7 @@ import { appearance, convertOklchToRgb, mix, multiplyColours, shift, type Rgb } 
 
 interface MoodDefinition {
   gradeColour: (colour: Rgb) => Rgb;
-  /** Strength of the grade on subjects and motifs, from 0 to 1. Scenery always gets 1. */
+  /** Strength of the grade on subjects, motifs and light sources, from 0 to 1. Other scenery gets 1. */
   subjectStrength: number;
 }
 

@@ -9,14 +9,11 @@ import { appearance, convertOklchToRgb, mix, shift, tone, type Rgb } from './rgb
 export type TargetColours = Partial<Record<SceneryPart, Rgb[]>>;
 
 /** The order in which `recipe.colours` is distributed after the sky and walls. */
-const LAND_PARTS = ['water', 'ground', 'hills', 'trees'] as const;
-/** OKLCH offsets that keep adjacent parts distinct when they get the same colour. */
-const LAND_PART_OFFSETS = {
-  water: { lightnessOffset: 0.05, hueOffset: -10 },
-  ground: { lightnessOffset: 0.09, hueOffset: 0 },
-  hills: { lightnessOffset: -0.04, hueOffset: -8 },
-  trees: { lightnessOffset: 0, hueOffset: 0 },
-};
+const LAND_PARTS = ['ground', 'water', 'hills', 'trees'] as const;
+/** OKLCH lightness offsets that keep adjacent parts distinct when they get the same colour. */
+const LIGHTNESS_OFFSETS = { ground: 0.1, water: 0.03, hills: -0.05, trees: 0 };
+/** Above this lightness the sRGB gamut has too little chroma to show a hue. */
+const MAX_LIGHTNESS = 0.89;
 /** Where a tint is applied in a scene that lacks its part. */
 const FALLBACK_PARTS: Record<SceneryPart, SceneryPart> = {
   water: 'ground',
@@ -31,7 +28,11 @@ const FALLBACK_PARTS: Record<SceneryPart, SceneryPart> = {
 const MIN_PART_AREA = 8000;
 const MAX_CHROMA = 0.18;
 const TYPICAL_SCENERY_LIGHTNESS = 0.76;
-const TONE_STEPS_PER_LIGHTNESS = 11;
+const LIGHTNESS_PER_TONE_STEP = 0.06;
+
+function limitLightnessOffset(colour: Rgb, offset: number): number {
+  return Math.min(offset, Math.max(0, MAX_LIGHTNESS - appearance(colour).lightness));
+}
 
 function findPresentParts(shapes: readonly Shape[]): Set<SceneryPart> {
   const areaByPart = new Map<SceneryPart, number>();
@@ -50,8 +51,8 @@ export function assignTargetColours(shapes: readonly Shape[], recipe: Recipe): T
   if (colours.length > 0) {
     targets.sky = colours.length > 2 ? colours : [colours[0]];
     LAND_PARTS.filter((part) => presentParts.has(part)).forEach((part, index) => {
-      const { lightnessOffset, hueOffset } = LAND_PART_OFFSETS[part];
-      targets[part] = [shift(colours[(index + 1) % colours.length], lightnessOffset, 1, hueOffset)];
+      const colour = colours[(index + 1) % colours.length];
+      targets[part] = [shift(colour, limitLightnessOffset(colour, LIGHTNESS_OFFSETS[part]))];
     });
   }
   for (const part of Object.keys(FALLBACK_PARTS) as SceneryPart[]) {
@@ -67,7 +68,8 @@ export function recolourScenery(colour: Rgb, target: Rgb): Rgb {
   const targetOklch = appearance(target);
   const baseLightness = lerp(targetOklch.lightness, TYPICAL_SCENERY_LIGHTNESS, 0.3);
   const base = convertOklchToRgb(baseLightness, Math.min(targetOklch.chroma * 0.85, MAX_CHROMA), targetOklch.hue);
-  return tone(base, (lightness - TYPICAL_SCENERY_LIGHTNESS) * TONE_STEPS_PER_LIGHTNESS);
+  const lightnessOffset = limitLightnessOffset(base, (lightness - TYPICAL_SCENERY_LIGHTNESS) * 0.66);
+  return tone(base, lightnessOffset / LIGHTNESS_PER_TONE_STEP);
 }
 
 /** `position` is the gradient stop's position, from 0 at the top of the sky to 1 at the horizon. */

@@ -63,15 +63,15 @@ function scallopedDisc([x, y]: Point, radius: number): Mask {
 
 /** The sky is a stack of discs that pale toward the sun. */
 function laySky(box: ShadowBox, sky: ColouredShape): void {
-  const { sun, colour } = box.composition;
+  const { sun, colour, isDark } = box.composition;
   const [top, bottom] = sky.span ?? [sky.box.y, sky.box.bottom];
   layPiece(box, new Mask(sky), shift(sky.colourAt(top), -0.14, 1.3), 0);
   SKY_DISC_RADII.forEach((radius, layer) => {
     const paper = shift(sky.colourAt(lerp(top, bottom, layer * 0.16)), -0.06 + layer * 0.015, 1.3);
     layPiece(box, scallopedDisc(sun, radius), paper, 7);
   });
-  layPiece(box, scallopedDisc(sun, 128), colour('halo'), 7);
-  layPiece(box, scallopedDisc(sun, 84), colour('sun+1.2'), 7);
+  layPiece(box, scallopedDisc(sun, 128), colour(isDark ? 'skyLow' : 'halo'), 7);
+  layPiece(box, scallopedDisc(sun, 84), colour(isDark ? 'skyLow+1.5' : 'sun+1.2'), 7);
 }
 
 /** Torn paper shows a strip of its pale core along the top. */

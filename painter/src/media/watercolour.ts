@@ -105,7 +105,7 @@ function layWash(block: Block, shape: ColouredShape, hand: number): void {
   mask.eachCovered((cover, pixel, texel, _x, y, index) => {
     let load = 1 + 0.3 * pool[texel + poolPatch] + edgeDarkening * (1 - soft[index]);
     let wetted = cover;
-    load += backrun(bloom[texel + bloomPatch] - 0.62);
+    if (shape.kind !== 'eye') load += backrun(bloom[texel + bloomPatch] - 0.62);
     if (turned) {
       load += turned[index] * 0.42;
       const shadow = smoothstep(0.1, 0.5, turned[index] + mottle[texel + poolPatch] * 0.14);

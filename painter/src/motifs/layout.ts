@@ -16,6 +16,8 @@ export interface MotifRequest {
 }
 
 const MAX_OPTIONAL_COST = 0.85;
+/** Below the cost of a base in the sky, so optional ground instances never stand on clouds. */
+const MAX_OPTIONAL_GROUND_COST = 0.6;
 const MAX_PATTERN_ROTATION = 0.35;
 /** Total area in square pixels above which all motifs of a recipe are scaled down. */
 const AREA_BUDGET = 300_000;
@@ -86,7 +88,8 @@ export function drawMotifs(stage: Stage, surroundings: Surroundings, requests: r
   for (let round = 0; round < roundCount; round++) {
     sortedRequests.forEach(({ definition, minCount, maxCount }, index) => {
       if (round >= maxCount) return;
-      const maxCost = round < minCount ? Infinity : MAX_OPTIONAL_COST;
+      const maxOptionalCost = definition.habitat === 'ground' ? MAX_OPTIONAL_GROUND_COST : MAX_OPTIONAL_COST;
+      const maxCost = round < minCount ? Infinity : maxOptionalCost;
       const box = drawInstance(stage, surroundings, definition, placedBoxes[index], maxCost);
       if (box) placedBoxes[index].push(box);
     });

@@ -28,8 +28,8 @@ const SIBLING_COST = 0.45;
 const OBSTACLE_COSTS: SurfaceCosts = { prop: 1.1, sun: 5 };
 /** Cost of a box that is entirely over one surface. */
 const AREA_COSTS: Record<Habitat, SurfaceCosts> = {
-  sky: { sun: 2, prop: 3, wall: 3, water: 3, ground: 3, hills: 3 },
-  air: { ...OBSTACLE_COSTS, hills: 0.4, water: 0.9, ground: 1 },
+  sky: { sun: 2, prop: 3, wall: 3, water: 3, ground: 3, hills: 3, mountains: 3 },
+  air: { ...OBSTACLE_COSTS, mountains: 0.2, hills: 0.4, water: 0.9, ground: 1 },
   ground: OBSTACLE_COSTS,
   water: OBSTACLE_COSTS,
   waterSurface: OBSTACLE_COSTS,
@@ -39,9 +39,9 @@ const AREA_COSTS: Record<Habitat, SurfaceCosts> = {
 const BASE_COSTS: Record<Habitat, SurfaceCosts> = {
   sky: {},
   air: {},
-  ground: { hills: 0.25, sky: 0.6, sun: 0.6, wall: 0.6, water: 0.6, prop: 0.8 },
-  water: { ground: 0.35, sky: 0.45, sun: 0.45, wall: 0.45, hills: 0.45, prop: 0.6 },
-  waterSurface: { ground: 0.35, hills: 0.5, sky: 0.8, sun: 0.8, wall: 0.8, prop: 0.9 },
+  ground: { hills: 0.25, mountains: 0.6, sky: 0.6, sun: 0.6, wall: 0.6, water: 0.6, prop: 0.8 },
+  water: { ground: 0.35, sky: 0.45, sun: 0.45, wall: 0.45, hills: 0.45, mountains: 0.45, prop: 0.6 },
+  waterSurface: { ground: 0.35, hills: 0.5, mountains: 0.8, sky: 0.8, sun: 0.8, wall: 0.8, prop: 0.9 },
   anywhere: {},
 };
 

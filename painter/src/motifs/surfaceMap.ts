@@ -4,7 +4,7 @@ import { Mask } from '../media/raster/mask';
 import type { Scene, Shape } from '../stage';
 
 /** `occupied` is a subject of the scene or a motif that is already placed. */
-export type Surface = 'sky' | 'wall' | 'water' | 'ground' | 'hills' | 'prop' | 'sun' | 'occupied';
+export type Surface = 'sky' | 'wall' | 'water' | 'ground' | 'hills' | 'mountains' | 'prop' | 'sun' | 'occupied';
 
 export const CELL_SIZE = 8;
 export const COLUMN_COUNT = WIDTH / CELL_SIZE;
@@ -22,6 +22,7 @@ const SURFACE_BY_PART: Partial<Record<SceneryPart, Surface>> = {
 function classifyShape(shape: Shape, scene: Scene): Surface {
   const isFloorCovering = shape.box.width > WIDTH / 2 && shape.box.bottom > scene.ground.y;
   const part = getSceneryPart(shape);
+  if (part === 'hills' && [shape.paint].flat()[0].startsWith('far')) return 'mountains';
   return (part && SURFACE_BY_PART[part]) ?? (isFloorCovering ? 'ground' : 'prop');
 }
 

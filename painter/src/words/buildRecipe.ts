@@ -80,8 +80,10 @@ function selectMotifCounts(requested: readonly Term[], motifs: readonly Motif[])
 function selectThemeColours(requested: readonly Term[], negated: readonly Term[]): ColourFields {
   const isAllowed = (name: string): boolean => !negated.some(({ colour }) => colour && name.includes(colour));
   const themes = requested.flatMap(({ theme }) => theme ?? []);
-  const { colours = [], tints = {} } = themes.find((theme) => theme.colours ?? theme.tints) ?? {};
-  const tintEntries = Object.entries(tints).map(([target, names]) => [target, names.filter(isAllowed)] as const);
+  const colours = themes.find((theme) => theme.colours)?.colours ?? [];
+  const tintEntries = themes
+    .flatMap(({ tints = {} }) => Object.entries(tints))
+    .map(([target, names]) => [target, names.filter(isAllowed)] as const);
   return {
     colours: colours.filter(isAllowed),
     tints: Object.fromEntries(tintEntries.filter(([, names]) => names.length > 0)),

@@ -1,5 +1,7 @@
+import { parseColourName } from '../colour/names';
 import { readDescription } from '.';
 import { MOTIF_WORDS } from './motifWords';
+import { THEMES } from './themes';
 
 function parseRecipe(description: string) {
   return readDescription(description)?.recipe;
@@ -72,6 +74,10 @@ describe('colours', () => {
   ])('parses the tints of "%s" as %j', (description, expected) => {
     expect(parseRecipe(description)?.tints).toEqual(expected);
   });
+});
+
+it('combines the colours of one theme with the tints of another', () => {
+  expect(parseRecipe('frozen with elsa')).toMatchObject({ colours: ['light blue'], tints: { princess: ['sky blue'] } });
 });
 
 describe('input variants', () => {
@@ -164,3 +170,10 @@ it.each(['qwerty asdf', 'something nice please', '12345', '     ', 'no dragons']
     expect(readDescription(description)).toBeNull();
   },
 );
+
+it('uses only valid colour names in themes', () => {
+  const names = Object.values(THEMES).flatMap(({ colours = [], tints = {} }) =>
+    [colours, ...Object.values(tints)].flat(),
+  );
+  expect(() => names.map(parseColourName)).not.toThrow();
+});

@@ -6,7 +6,7 @@ import { MEDIUM_WORDS, MOOD_WORDS, PART_WORDS, WEATHER_WORDS } from './styleWord
 const MAX_NAME_LENGTH = 40;
 const LIGHT_LABELS: Record<Light, string> = {
   day: '',
-  sunny: 'in the sun',
+  sunny: 'on a bright day',
   sunrise: 'at sunrise',
   sunset: 'at sunset',
   night: 'at night',

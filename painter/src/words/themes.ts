@@ -52,6 +52,14 @@ export const THEMES: Record<string, Theme> = {
   'star wars': { light: 'space', motifs: ['rocket', 'robot'] },
   'fruit, fruity': { motifs: ['strawberries', 'watermelons', 'apples'] },
   'bug, insect, minibeast': { motifs: ['ladybirds', 'bees', 'butterflies'] },
+  'spiderman, spider man, superman': { colours: ['blue', 'red'], motifs: ['superhero'] },
+  batman: { light: 'night', tints: { superhero: ['black'] }, motifs: ['superhero', 'bats'] },
+  'harry potter, hogwarts': { light: 'night', motifs: ['wizard', 'castle', 'owl'] },
+  chocolate: {
+    colours: ['caramel', 'milk chocolate'],
+    tints: { cake: ['milk chocolate'], sweets: ['milk chocolate'] },
+    motifs: ['cake', 'sweets'],
+  },
   'rose gold': { colours: ['blush', 'pale gold'] },
   'candy, candyland, candy land, sweet shop, sugar, sugary': {
     colours: ['light pink', 'mint', 'lilac'],

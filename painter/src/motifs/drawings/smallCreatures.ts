@@ -2,7 +2,7 @@ import { eye } from '../../scenes/props';
 import { drawMirrored, drawWideEye } from '../../scenes/props/expressions';
 import { WHOLE } from '../../scenes/props/figures';
 import type { Stage } from '../../stage';
-import { definePattern } from '../definition';
+import { defineFigure, definePattern } from '../definition';
 import { LIT, drawSmile } from './face';
 
 function drawButterfly(stage: Stage, role: string): void {
@@ -71,11 +71,59 @@ function drawBat(stage: Stage, role: string): void {
   drawMirrored(stage, () => drawWideEye(stage, 8, -3, 6.5));
 }
 
+function drawSnail(stage: Stage, role: string): void {
+  stage.fill('M-86 0 Q-30 -34 34 -28 C26 -92 90 -92 84 -40 Q82 2 40 0 Z', 'gold+1', WHOLE);
+  for (const x of [46, 76]) {
+    stage.line(`M${30 + x / 2} -68 L${x} -100`, 6, 'gold+1');
+    drawWideEye(stage, x, -104, 11, 1);
+  }
+  const shell = stage.dot(-16, -60, 50, role, WHOLE);
+  stage.line('M-40 -22 C-84 -90 10 -118 16 -62 C16 -26 -38 -30 -32 -62 Q-22 -78 -10 -60', 6, 'white', {
+    within: shell,
+  });
+  drawSmile(stage, 62, -50, 11);
+}
+
+function drawSnake(stage: Stage, role: string): void {
+  stage.line('M-60 -20 Q-98 -18 -104 -58', [30, 6], role);
+  const lowerCoil = stage.line('M-54 -20 Q0 -8 54 -20', 38, `${role}-1`);
+  const upperCoil = stage.line('M-36 -50 Q0 -40 36 -50', 36, role);
+  for (const x of [-48, -16, 16, 48]) stage.dot(x, -13, 7, 'gold', { within: lowerCoil });
+  for (const x of [-30, 0]) stage.dot(x, -46, 7, 'gold', { within: upperCoil });
+  stage.line('M28 -54 C30 -90 -28 -96 0 -140', 30, role);
+  for (const y of [-142, -126]) stage.line(`M52 -138 L74 -136 86 ${y}`, 4, 'hero');
+  stage.oval(20, -144, 38, 26, role, WHOLE);
+  drawWideEye(stage, 18, -154, 11, 1);
+  drawSmile(stage, 36, -137, 14);
+}
+
+function drawChicken(stage: Stage, role: string): void {
+  for (const x of [-14, 14]) stage.line(`M${x} -36 L${x} -4 ${x + 16} -3`, 7, 'gold-1');
+  for (const [x, y] of [
+    [24, -152],
+    [40, -160],
+    [55, -152],
+  ])
+    stage.dot(x, y, 12, 'hero');
+  stage.fill('M62 -132 L90 -121 62 -110 Z', 'gold');
+  stage.fill(
+    'M-80 -128 Q-40 -126 -24 -100 Q4 -96 10 -120 C14 -164 72 -158 68 -110 C80 -6 -78 2 -72 -88 L-90 -100 -72 -108 Z',
+    role,
+    WHOLE,
+  );
+  stage.fill('M-42 -80 Q0 -92 24 -72 C12 -40 -30 -46 -42 -80 Z', `${role}-1.5`);
+  stage.oval(66, -102, 7, 11, 'hero');
+  eye(stage, 46, -127, 6);
+}
+
 export const SMALL_CREATURE_MOTIFS = {
   butterflies: definePattern('air', drawButterfly, ['pink-2', 'fur', 'plum', 'blue+1', 'gold'], { size: 92, count: 9 }),
   bees: definePattern('air', drawBee, ['gold'], { size: 78, count: 8 }),
   ladybirds: definePattern('ground', drawLadybird, ['hero'], { size: 76, count: 8 }),
   fireflies: definePattern('anywhere', drawFirefly, ['lamp'], { size: 46, count: 18 }),
   birds: definePattern('air', drawBird, ['hero', 'blue+1', 'gold', 'mint-1'], { size: 96, count: 6 }),
-  bats: definePattern('air', drawBat, ['slate'], { size: 92, count: 6 }),
+  snail: defineFigure('ground', drawSnail, ['pink-1', 'teal+1', 'fur'], 140),
+  snake: defineFigure('ground', drawSnake, ['leaf', 'plum'], 180),
+  chicken: defineFigure('ground', drawChicken, ['white', 'tan'], 160),
+  bats: definePattern('air', drawBat, ['slate+2.5'], { size: 92, count: 6 }),
 };
