@@ -102,3 +102,44 @@ it('keeps two refusals apart when they only name the same child', async () => {
   await phone.sync.syncNow();
   expect(phone.status.attention.map(({ reason }) => reason.code)).toEqual(['childNotFound', 'childNotFound']);
 });
+
+it('does not list a change that was applied before its resend was refused', async () => {
+  const { server, phone, childId, inJar } = await household();
+  await phone.do('jar.add', inJar(50));
+  phone.transport.push = (changes) => server.push(changes).then(failWith());
+  await phone.sync.syncNow();
+  phone.transport.push = failWith(400);
+  await phone.sync.syncNow();
+  expect([phone.status.attention, phone.spendMinor(childId)]).toEqual([[], 1050]);
+});
+
+describe('a refused change that a late duplicate request applies', () => {
+  async function applyRefusedSpend() {
+    const { server, phone, childId, inJar, sendFromElsewhere } = await household();
+    await sendFromElsewhere([{ kind: 'jar.spend', data: inJar(1000) }]);
+    await phone.do('jar.spend', inJar(300));
+    await phone.sync.syncNow();
+    await sendFromElsewhere([{ kind: 'jar.add', data: inJar(1000) }]);
+    const [item] = phone.status.attention;
+    await server.push([item.change]);
+    return { phone, childId, itemId: item.id };
+  }
+
+  it('leaves Needs attention with the next pull', async () => {
+    const { phone } = await applyRefusedSpend();
+    await phone.sync.syncNow();
+    expect(phone.status.attention).toEqual([]);
+  });
+
+  it('is shown once when it is retried during that pull', async () => {
+    const { phone, childId, itemId } = await applyRefusedSpend();
+    const pull = holdNext(phone, 'pull');
+    const synced = phone.sync.syncNow();
+    await pull.reached;
+    phone.transport.push = failWith();
+    await phone.sync.retryAttention(itemId);
+    pull.release();
+    await synced;
+    expect(phone.spendMinor(childId)).toBe(700);
+  });
+});

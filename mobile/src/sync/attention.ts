@@ -72,6 +72,17 @@ export function sortOut<Entry extends QueuedChange & { number: number }>(
   return { waiting, refused };
 }
 
+/**
+ * The ids of the `queued` changes whose main row, which takes the change's id, is in `page`. The server applied these
+ * even if the phone saw a refusal: an earlier reply was lost, or a duplicate request arrived late.
+ */
+export function findAppliedIds(queued: readonly QueuedChange[], page: Patch): string[] {
+  if (queued.length === 0) return [];
+  const changeIds = new Set(queued.map(({ change }) => change.id));
+  const rowIds = Object.values<Row[]>(page.rows).flatMap((rows) => rows.map(({ id }) => id));
+  return [...rowIds, ...Object.values(page.deleted).flat()].filter((id) => changeIds.has(id));
+}
+
 export function attentionItems(refused: readonly RefusedChange[]): AttentionItem[] {
   const items = new Map<string, AttentionItem>();
   for (const { groupId, change, reason } of refused) {

@@ -1,4 +1,4 @@
-import type { Verdicts } from './attention';
+import { findAppliedIds, type Verdicts } from './attention';
 import type { Clock } from './clock';
 import { ApiError } from './errors';
 import type { Transport } from './ports';
@@ -9,6 +9,8 @@ import type { SnapshotDraft } from './storage/snapshot';
 export class Puller {
   /** Outlives a failed call, so that a long download goes on where the network cut it off. */
   private draft?: SnapshotDraft;
+  /** This phone's changes whose rows are in `draft`. */
+  private readonly appliedIds = new Set<string>();
   private isReload = false;
 
   constructor(
@@ -29,9 +31,11 @@ export class Puller {
     try {
       await this.fill(draft, onProgress);
       const hasNews = this.isReload || verdicts.size > 0 || draft.cursor !== storage.snapshot.cursor;
-      if (hasNews) await this.replica.confirm(draft, verdicts, { isReload: this.isReload });
+      if (hasNews)
+        await this.replica.confirm(draft, verdicts, { isReload: this.isReload, appliedIds: this.appliedIds });
       else await this.replica.dropDraft();
       this.draft = undefined;
+      this.appliedIds.clear();
       this.isReload = false;
     } catch (error) {
       if (!(error instanceof ApiError)) await this.dropDraft();
@@ -45,6 +49,8 @@ export class Puller {
       const page = await this.transport.pull(draft.cursor);
       await this.clock.correct(page.now, askedAtMs);
       await draft.add(page);
+      const { outbox, refused } = this.replica.storage;
+      for (const id of findAppliedIds([...outbox.entries, ...refused], page)) this.appliedIds.add(id);
       if (!page.more) return;
       if (page.progress !== undefined) onProgress(page.progress);
     }
@@ -52,6 +58,7 @@ export class Puller {
 
   private dropDraft(): Promise<void> {
     this.draft = undefined;
+    this.appliedIds.clear();
     return this.replica.dropDraft();
   }
 }

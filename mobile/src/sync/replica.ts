@@ -1,6 +1,6 @@
 import { type FamilyState, type Intent, type Patch, type Refusal, type RowOf, type TableName } from '@paintjar/core';
 import { Mutex } from 'async-mutex';
-import { sortOut, type Verdicts } from './attention';
+import { sortOut, type QueuedChange, type Verdicts } from './attention';
 import type { Clock } from './clock';
 import { reuseState } from './identity';
 import { judge, replay, toChanges } from './judge';
@@ -74,17 +74,26 @@ export class Replica {
     });
   }
 
-  /** Commits a finished pull together with the verdicts on the changes that were pushed before it. */
-  confirm(draft: SnapshotDraft, verdicts: Verdicts, { isReload }: { isReload: boolean }): Promise<void> {
+  /**
+   * Commits a finished pull together with the verdicts on the changes that were pushed before it. A change in
+   * `appliedIds` leaves the outbox and Needs attention whatever its verdict was.
+   */
+  confirm(
+    draft: SnapshotDraft,
+    verdicts: Verdicts,
+    { isReload, appliedIds }: { isReload: boolean; appliedIds: ReadonlySet<string> },
+  ): Promise<void> {
     return this.turn.runExclusive(async () => {
       const { storage } = this;
       const snapshot = await draft.finish();
-      const { waiting, refused } = sortOut(storage.outbox.entries, verdicts);
+      const isUnapplied = ({ change }: QueuedChange): boolean => !appliedIds.has(change.id);
+      const { waiting, refused } = sortOut(storage.outbox.entries.filter(isUnapplied), verdicts);
+      const isAttentionUnchanged = refused.length === 0 && storage.refused.every(isUnapplied);
       const view = await replay(snapshot, waiting, this.ports.userId, this.clock.now());
       await storage.commit({
         snapshot,
         waiting,
-        refused: refused.length > 0 ? [...storage.refused, ...refused] : storage.refused,
+        refused: isAttentionUnchanged ? storage.refused : [...storage.refused.filter(isUnapplied), ...refused],
         wasReloaded: storage.wasReloaded || isReload,
       });
       this.show(view);
