@@ -41,3 +41,11 @@ export async function expectImageBytes(container: Locator, expectedBytes: Buffer
 export function getPrintFrame(phone: Phone) {
   return phone.page.locator('#print-frame');
 }
+
+/** Opens the page that the app printed last in a tab of its own. */
+export async function openPrintedPage(phone: Phone) {
+  const html = await getPrintFrame(phone).getAttribute('srcdoc');
+  const page = await phone.page.context().newPage();
+  await page.setContent(html!);
+  return page;
+}

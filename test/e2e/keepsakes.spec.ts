@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 import { expect, test, type Phone } from '../browser/fixtures';
 import { openCompletedQuestline, openQuestline } from '../browser/questlineSteps';
-import { getPrintFrame } from '../browser/studioSteps';
+import { getPrintFrame, openPrintedPage } from '../browser/studioSteps';
 
 test.beforeEach(({ account }) =>
   account.seed((seed) => {
@@ -60,4 +60,25 @@ test('an unfinished painting offers neither Photos nor a certificate', async ({ 
   await openQuestline(phone, 'Sun & <i>sand</i>');
   await expect(phone.button('Print a colouring sheet')).toBeVisible();
   await expect(phone.button(/Save to Photos|Print a certificate/)).toHaveCount(0);
+});
+
+test('a certificate with many long names fits one A4 or Letter page', async ({ account, openPhone }) => {
+  const title = 'A whole week at the seaside with Grandma';
+  await account.seed((seed) => {
+    const questlineId = seed.questline(title, 1800);
+    for (let index = 0; index < 18; index++) {
+      const childId = seed.child(`Maximiliana Wolfeschlegelsteinhausen ${index}`);
+      seed.add('jar.add', { childId, jar: 'save', amountMinor: 100, note: 'Gift' });
+      seed.add('deposit.log', { questlineId, amountMinor: 100, childId });
+    }
+  });
+  const phone = await openPhone(account);
+  await openCompletedQuestline(phone, title);
+  await phone.button('Print a certificate').click();
+
+  const page = await openPrintedPage(phone);
+  for (const format of ['A4', 'Letter']) {
+    const pdf = await page.pdf({ format, path: test.info().outputPath(`${format}.pdf`) });
+    expect(pdf.toString('latin1').match(/\/Type \/Page\b/g)).toHaveLength(1);
+  }
 });

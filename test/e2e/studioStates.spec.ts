@@ -108,6 +108,21 @@ test('a preset is applied offline on the free plan, and uploaded later', async (
   await expectImageBytes(getCurrentPainting(phone, 'Crayon'), await waitForUpload(account, { styleId: 'crayon' }));
 });
 
+test('a style is applied to the chosen Questline only', async ({ phone, account }) => {
+  await account.seed((seed) => seed.questline('New bike', 5000, { sceneId: 'bike' }));
+  await phone.button('Beach trip in Oil paint').click();
+  await phone.button('New bike in Oil paint').click();
+  await phone.page.getByRole('radio', { name: 'Chalk' }).click();
+  await phone.button('Apply').click();
+
+  const fetchStyles = async () =>
+    (await account.rows()).questlines.map(({ title, styleId }) => [title, styleId]).sort();
+  await expect.poll(fetchStyles).toEqual([
+    ['Beach trip', 'oil'],
+    ['New bike', 'chalk'],
+  ]);
+});
+
 test('the free plan opens the Paywall and keeps the description', async ({ account, openPhone }) => {
   const phone = await openPhone(account);
   await phone.goTo('Paint Studio');

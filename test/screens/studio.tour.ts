@@ -11,9 +11,16 @@ test('Paint Studio on the free plan', async ({ account, openPhone }) => {
   await phone.goTo('Paint Studio');
   await shoot(phone.page, 'studio-empty');
 
-  await account.seed((seed) => seed.questline('A whole week at the seaside with Grandma', 20_000));
+  await account.seed((seed) => {
+    seed.questline('A whole week at the seaside with Grandma', 20_000);
+    seed.questline('New bike', 12_000, { sceneId: 'bike', styleId: 'papercut' });
+  });
   await expect(phone.field('Describe a look')).toBeVisible();
   await shoot(phone.page, 'studio');
+
+  await phone.button(/in Oil paint$/).click();
+  await shoot(phone.page, 'studio-questlines');
+  await phone.button('New bike in Paper cut').click();
 
   await phone.setServerReachable(false);
   await expect(phone.button('Paint a preview')).toBeDisabled();

@@ -19,7 +19,10 @@ const API_ERRORS = {
   styleNotFound: [404, 'The family has no style with this styleId.'],
   cursorGone: [410, 'This server has no history behind that cursor. Download again from 0.'],
   tooLarge: [413, 'The request is larger than this route takes.'],
-  tooManyChanges: [413, `A push holds at most ${LIMITS.changesPerPush} changes.`],
+  tooManyChanges: [
+    413,
+    `A push holds at most ${LIMITS.changesPerPush} changes, of which ${LIMITS.currencyChangesPerPush} may set the family's currency.`,
+  ],
   imageStorageFull: [413, `A family can store at most ${LIMITS.familyImageBytes} bytes of images.`],
   descriptionRefused: [422, 'Try a different description'],
   descriptionNotUnderstood: [422, 'description contains no word that the painter supports.'],

@@ -1,7 +1,8 @@
 import { describeFailure } from '../common/logging';
 
-/** Prisma's and the system's codes for a connection that was refused, closed or not free in time. */
-const CONNECTION_CODE = /^(P100[128]|P1017|P2024|P2028|P2037|ECONN|EPIPE|ETIMEDOUT)/;
+/** Prisma's and the system's codes for a connection that was refused, unreachable, closed or not free in time. */
+const CONNECTION_CODE =
+  /^(P100[128]|P1017|P2024|P2028|P2037|ECONN|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENETUNREACH|ENOTFOUND|EAI_AGAIN)/;
 /** PostgreSQL's classes for connection faults, lack of resources, a closed database and a shutdown. */
 const CONNECTION_STATE = /^(08|53|55000|57P)/;
 /** What has no code of its own: pg's errors, and Prisma's in a raw query or a commit. */

@@ -28,10 +28,18 @@ function openPool(connectionString: string): Pool {
     // A connection keeps every statement that it has prepared.
     maxLifetimeSeconds: 600,
     keepAlive: true,
+    // By default the operating system waits two hours before it probes a silent connection.
+    keepAliveInitialDelayMillis: 10_000,
     options: CONNECTION_SETTINGS.map((setting) => `-c ${setting}`).join(' '),
   });
   const logger = new Logger('Database');
-  return pool.on('error', (error) => logger.warn({ msg: 'A connection was lost', failure: describeFailure(error) }));
+  // pg-pool removes its listener at checkout and Prisma adds its own a tick later. An error in between would be
+  // unhandled and end the process, so each client keeps this listener for its lifetime.
+  pool.on('connect', (client) => {
+    client.on('error', (error) => logger.warn({ msg: 'A connection was lost', failure: describeFailure(error) }));
+  });
+  // The pool re-emits the errors of idle clients, which the listener above has logged.
+  return pool.on('error', () => undefined);
 }
 
 @Injectable()

@@ -1,20 +1,20 @@
-import { fields, isPresetStyle, questlinesOf, type Questline } from '@paintjar/core';
-import { useState, type ReactElement } from 'react';
+import { fields, questlinesOf, type Questline } from '@paintjar/core';
+import { useEffect, useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import { z } from 'zod';
 import { EmptyArt } from '../../src/components/art';
-import { presetName } from '../../src/components/features/painting/paintingWords';
 import { StylePicker } from '../../src/components/features/painting/StylePicker';
-import { CurrentStyleCard } from '../../src/components/features/studio/CurrentStyleCard';
-import { DescriptionCard } from '../../src/components/features/studio/DescriptionCard';
+import { DescriptionCard, isDescriptionError } from '../../src/components/features/studio/DescriptionCard';
 import { PendingStyleNotice } from '../../src/components/features/studio/PendingStyleNotice';
 import { PreviewSheet } from '../../src/components/features/studio/PreviewSheet';
+import { QuestlinePicker } from '../../src/components/features/studio/QuestlinePicker';
 import { StudioFooter } from '../../src/components/features/studio/StudioFooter';
+import { getStyleName } from '../../src/components/features/studio/styleName';
 import type { StylePreview } from '../../src/components/features/studio/stylePreview';
 import { usePaintRequest } from '../../src/components/features/studio/usePaintRequest';
 import { useRepaintQuota } from '../../src/components/features/studio/useRepaintQuota';
 import { Columns } from '../../src/components/layout';
-import { EmptyState, PickerField } from '../../src/components/ui';
+import { EmptyState } from '../../src/components/ui';
 import { useProGate } from '../../src/hooks/useProGate';
 import { useSchemaForm } from '../../src/hooks/useSchemaForm';
 import { useTables } from '../../src/hooks/useTables';
@@ -33,7 +33,7 @@ interface StyleEditorProps {
 
 function StyleEditor({ questlines, initialQuestlineId }: StyleEditorProps): ReactElement {
   const { t } = useTranslation();
-  const { paintings, paintStyles } = useTables('paintings', 'paintStyles');
+  const state = useTables('paintings', 'paintStyles');
   const { guard } = useProGate('customStyles');
   const quota = useRepaintQuota();
   const form = useSchemaForm(descriptionSchema, { description: '' });
@@ -41,28 +41,30 @@ function StyleEditor({ questlines, initialQuestlineId }: StyleEditorProps): Reac
   const [preview, setPreview] = useState<StylePreview | null>(null);
   const request = usePaintRequest(setPreview);
   useDiscardGuard(form.formState.isDirty);
+  useEffect(() => {
+    // Focusing scrolls the field and its error into view.
+    if (isDescriptionError(request.errorCode)) form.setFocus('description');
+  }, [form, request.errorCode]);
 
   // Another device can delete the selected Questline.
   const questline = questlines.find(({ id }) => id === questlineId) ?? questlines[0];
-  const painting = paintings[questline.paintingId];
+  const painting = state.paintings[questline.paintingId];
 
   const paintPreview = form.handleSubmit(({ description }) => {
     Keyboard.dismiss();
     void request.startPainting(painting, description);
   });
 
-  function getStyleName(styleId: string): string {
-    return isPresetStyle(styleId) ? presetName(styleId) : paintStyles[styleId].name;
-  }
-
   function previewExistingStyle(styleId: string): void {
     request.resetRequest();
     Keyboard.dismiss();
-    setPreview({ questlineId: questline.id, sceneId: painting.sceneId, styleId, styleName: getStyleName(styleId) });
+    const styleName = getStyleName(state, styleId);
+    setPreview({ questlineId: questline.id, sceneId: painting.sceneId, styleId, styleName });
   }
 
   function closeAppliedPreview(): void {
-    if (preview?.generated) form.reset();
+    // Text that was edited while the preview was painting stays in the field.
+    if (preview?.generated?.description === form.getValues('description').trim()) form.reset();
     setPreview(null);
   }
 
@@ -73,29 +75,25 @@ function StyleEditor({ questlines, initialQuestlineId }: StyleEditorProps): Reac
     >
       <Columns>
         <>
-          <PickerField
-            label={t('studio.questline')}
-            options={questlines.map(({ id, title }) => ({ value: id, label: title }))}
-            value={questline.id}
+          <QuestlinePicker
+            questlines={questlines}
+            value={questline}
             onChange={(selectedId) => {
               request.resetRequest();
               setQuestlineId(selectedId);
             }}
           />
-          <CurrentStyleCard painting={painting} title={questline.title} styleName={getStyleName(painting.styleId)} />
           <PendingStyleNotice painting={painting} />
         </>
-        <>
-          <DescriptionCard control={form.control} request={request} repaintsLeft={quota?.repaintsLeft} />
-          <StylePicker
-            label={t('studio.presets')}
-            sceneId={painting.sceneId}
-            value={painting.styleId}
-            keptStyleId={painting.styleId}
-            onChange={previewExistingStyle}
-          />
-        </>
+        <DescriptionCard control={form.control} request={request} repaintsLeft={quota?.repaintsLeft} />
       </Columns>
+      <StylePicker
+        label={t('studio.presets')}
+        sceneId={painting.sceneId}
+        value={painting.styleId}
+        keptStyleId={painting.styleId}
+        onChange={previewExistingStyle}
+      />
       {preview?.questlineId === questline.id && (
         <PreviewSheet
           preview={preview}

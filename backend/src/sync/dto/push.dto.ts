@@ -28,12 +28,21 @@ export class PushDto {
 
 const batch = z.strictObject({ changes: z.array(z.unknown()) });
 
+/** Such a change may rewrite the family's whole history in memory. */
+function isCurrencyChange(change: unknown): boolean {
+  const { kind, data } = (change ?? {}) as { kind?: unknown; data?: { currency?: unknown } | null };
+  return kind === 'family.edit' && data?.currency !== undefined;
+}
+
 /** Checks the batch alone. The rules judge each change, so that a malformed one never fails the others. */
 export class ChangesPipe implements PipeTransform<unknown, unknown[]> {
   transform(body: unknown): unknown[] {
     const { data } = batch.safeParse(body);
     if (!data) throw new ApiError('invalidRequest');
     if (data.changes.length > LIMITS.changesPerPush) throw new ApiError('tooManyChanges');
+    if (data.changes.filter(isCurrencyChange).length > LIMITS.currencyChangesPerPush) {
+      throw new ApiError('tooManyChanges');
+    }
     return data.changes;
   }
 }

@@ -6,7 +6,7 @@ const BASE_CSS = `
   @page { margin: 12mm; }
   * { box-sizing: border-box; margin: 0; padding: 0; }
   main { display: flex; flex-direction: column; position: relative; width: 186mm; max-width: 100%; height: 248mm;
-    margin: 0 auto; text-align: center; overflow-wrap: anywhere; break-inside: avoid; }
+    margin: clamp(0mm, 50vh - 126mm, 11mm) auto 0; text-align: center; overflow-wrap: anywhere; break-inside: avoid; }
   img { display: block; }`;
 
 interface PrintPage {

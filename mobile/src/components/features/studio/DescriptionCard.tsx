@@ -30,7 +30,8 @@ export function DescriptionCard({ control, request, repaintsLeft }: DescriptionC
   const requestError = isDescriptionError(errorCode) ? t(`studio.errors.${errorCode}`) : undefined;
 
   function changeDescription(description: string): void {
-    resetRequest();
+    // Autocorrect can commit a change as the keyboard closes, which must not abort the request.
+    if (!isPainting) resetRequest();
     onChange(description);
   }
 
@@ -65,7 +66,6 @@ export function DescriptionCard({ control, request, repaintsLeft }: DescriptionC
         onBlur={onBlur}
         error={fieldState.error?.message ?? requestError}
         limit={LIMITS.descriptionLength}
-        readOnly={isPainting}
         multiline
         returnKeyType="done"
         submitBehavior="blurAndSubmit"
@@ -78,7 +78,7 @@ export function DescriptionCard({ control, request, repaintsLeft }: DescriptionC
       >
         <View role="group" aria-label={t('studio.describe.examplesLabel')} className="flex-row gap-2 px-4">
           {examples.map((example) => (
-            <Chip key={example} label={example} disabled={isPainting} onPress={() => insertExample(example)} />
+            <Chip key={example} label={example} onPress={() => insertExample(example)} />
           ))}
         </View>
       </ScrollView>

@@ -50,13 +50,8 @@ export function PreviewSheet({ preview, questline, onApplied, onDiscard }: Previ
   );
   return (
     <Sheet title={styleName} onClose={dismissSheet} footer={footer}>
-      <View
-        accessible
-        role="img"
-        aria-label={t('studio.preview.image', { style: styleName })}
-        className="-mx-5 aspect-[4/3] bg-input"
-      >
-        <View aria-hidden className="absolute inset-0">
+      <View accessible role="img" aria-label={t('studio.preview.image', { style: styleName })} className="-mx-5">
+        <View aria-hidden className="aspect-[4/3] w-full bg-input">
           <Image source={image ?? SCENE_ART[sceneId].sketch} style={StyleSheet.absoluteFill} />
         </View>
       </View>
