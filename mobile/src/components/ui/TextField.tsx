@@ -36,7 +36,7 @@ export function TextField({ label, hint, error, limit, className, ...input }: Te
         cursorColor={palette.primary}
         textAlignVertical={input.multiline ? 'top' : 'center'}
         className={cn(
-          'rounded-input border bg-field px-3.5 py-3 text-[16px] text-ink web:outline-none web:placeholder:text-soft',
+          'rounded-input border bg-field px-3.5 py-3 text-[16px] text-ink web:outline-none web:placeholder-shown:text-ink',
           input.multiline ? 'min-h-24' : 'min-h-[52px]',
           error ? 'border-danger focus:border-danger' : 'border-soft/25 focus:border-primary',
         )}
