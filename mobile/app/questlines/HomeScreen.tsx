@@ -3,6 +3,7 @@ import { useRef, useState, type ReactElement } from 'react';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { PaymentsNotice } from '../../src/components/features/allowance/PaymentsNotice';
 import { ApprovalAlert } from '../../src/components/features/chores/ApprovalAlert';
+import { LogCashButton } from '../../src/components/features/deposits/LogCashButton';
 import { LogCashSheet } from '../../src/components/features/deposits/LogCashSheet';
 import { FamilyOverview } from '../../src/components/features/home/FamilyOverview';
 import { FeaturedQuestline } from '../../src/components/features/home/FeaturedQuestline';
@@ -14,7 +15,7 @@ import { PinResetNotice } from '../../src/components/features/pin/PinResetNotice
 import { GoalCelebration } from '../../src/components/features/questlines/GoalCelebration';
 import { useGoalCompletion } from '../../src/components/features/questlines/useGoalCompletion';
 import { SyncNotices } from '../../src/components/features/sync/SyncNotices';
-import { Button, dismissToast } from '../../src/components/ui';
+import { Button } from '../../src/components/ui';
 import { useFamily } from '../../src/hooks/useFamily';
 import { useTables } from '../../src/hooks/useTables';
 import { useTranslation } from '../../src/i18n';
@@ -36,7 +37,6 @@ export function HomeScreen({ navigation }: RouteProps<'Home'>): ReactElement {
   const sheetQuestline = isSheetOpen && selectedId ? tables.questlines[selectedId] : undefined;
 
   function openLogCash(questlineId: string): void {
-    dismissToast();
     // The painting must be in view when the sheet closes and the new paint appears.
     scrollRef.current?.scrollTo({ y: 0 });
     setSelectedId(questlineId);
@@ -45,7 +45,7 @@ export function HomeScreen({ navigation }: RouteProps<'Home'>): ReactElement {
 
   const newQuestlineAction = { label: t('questlines.new'), onPress: () => navigation.navigate('QuestlineForm') };
   const footer = featured ? (
-    <Button icon="brush" label={t('questlines.logCash')} onPress={() => openLogCash(featured.id)} />
+    <LogCashButton isSheetOpen={isSheetOpen} onPress={() => openLogCash(featured.id)} />
   ) : (
     <Button icon="add" {...newQuestlineAction} />
   );

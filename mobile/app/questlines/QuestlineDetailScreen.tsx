@@ -3,13 +3,14 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useRef, useState, type ReactElement } from 'react';
 import { EmptyArt } from '../../src/components/art';
 import { DepositRow } from '../../src/components/features/deposits/DepositRow';
+import { LogCashButton } from '../../src/components/features/deposits/LogCashButton';
 import { LogCashSheet } from '../../src/components/features/deposits/LogCashSheet';
 import { GoalCelebration } from '../../src/components/features/questlines/GoalCelebration';
 import { QuestlineMenu } from '../../src/components/features/questlines/QuestlineMenu';
 import { QuestlineOverview } from '../../src/components/features/questlines/QuestlineOverview';
 import { useGoalCompletion } from '../../src/components/features/questlines/useGoalCompletion';
 import { useQuestlineActions } from '../../src/components/features/questlines/useQuestlineActions';
-import { Button, dismissToast, EmptyState, ErrorState, LoadingState } from '../../src/components/ui';
+import { Button, EmptyState, ErrorState, LoadingState } from '../../src/components/ui';
 import { useHistory, type History } from '../../src/hooks/useHistory';
 import { useTables } from '../../src/hooks/useTables';
 import { useToday } from '../../src/hooks/useToday';
@@ -42,14 +43,13 @@ function QuestlineDetail({ questline }: { questline: Questline }): ReactElement 
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   function openLogCash(): void {
-    dismissToast();
     // The painting must be in view when the sheet closes and the new paint appears.
     listRef.current?.scrollToOffset({ offset: 0, animated: true });
     setIsSheetOpen(true);
   }
 
   const footerByStatus = {
-    active: <Button icon="brush" label={t('questlines.logCash')} onPress={openLogCash} />,
+    active: <LogCashButton isSheetOpen={isSheetOpen} onPress={openLogCash} />,
     archived: <Button icon="arrow-undo" label={t('questlines.actions.restore')} onPress={restoreQuestline} />,
     completed: null,
   };

@@ -72,7 +72,7 @@ export function LogCashSheet({ questline, header, onClose }: LogCashSheetProps):
       footer={<Button label={t('common.save')} onPress={form.saveDeposit} />}
     >
       {header}
-      <View className="-mb-3 gap-1">
+      <View className="-mb-3 gap-2">
         <AmountPad
           ref={amountRef}
           value={amountText}

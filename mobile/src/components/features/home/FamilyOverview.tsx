@@ -1,4 +1,6 @@
+import { childrenOf } from '@paintjar/core';
 import { memo, type ReactElement } from 'react';
+import { useTables } from '../../../hooks/useTables';
 import { useTranslation } from '../../../i18n';
 import { Columns, useIsWide } from '../../layout';
 import { SectionHeader } from '../../ui';
@@ -10,9 +12,11 @@ import { ScoreBadge } from '../score/ScoreBadge';
 export const FamilyOverview = memo(function FamilyOverview(): ReactElement {
   const { t } = useTranslation();
   const isWide = useIsWide();
+  const hasChildren = childrenOf(useTables('children')).length > 0;
   return (
     <Columns>
       <>
+        {!hasChildren && <SectionHeader title={t('kids.title')} />}
         <ChildTotals />
         {!isWide && <PaydayCard />}
       </>

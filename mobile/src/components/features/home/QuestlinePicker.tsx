@@ -18,7 +18,7 @@ export function QuestlinePicker({ questlines, value, onChange }: QuestlinePicker
   return (
     <ChipScroller label={t('questlines.sheet.questline')}>
       {ordered.map(({ id, title }) => (
-        <Chip key={id} label={title} selected={id === value} onPress={() => onChange(id)} />
+        <Chip key={id} label={title} selected={id === value} onPress={() => onChange(id)} className="max-w-52" />
       ))}
     </ChipScroller>
   );

@@ -4,6 +4,7 @@ import { useMoney } from '../../../hooks/useMoney';
 import { useTables } from '../../../hooks/useTables';
 import { useTranslation } from '../../../i18n';
 import { Button, Card, Confetti, Text } from '../../ui';
+import { TapBlocker } from '../deposits/TapBlocker';
 import { SaveToPhotosButton } from '../keepsakes/SaveToPhotosButton';
 import { FullScreenDialog } from '../painting/FullScreenDialog';
 import { RevealedPainting } from '../painting/RevealedPainting';
@@ -15,28 +16,30 @@ export function GoalCelebration({ questline, fromSavedMinor, onClose }: GoalComp
   const painting = useTables('paintings').paintings[questline.paintingId];
   return (
     <FullScreenDialog label={t('questlines.celebration.title')} onClose={onClose}>
-      <ScrollView contentContainerClassName="grow" alwaysBounceVertical={false}>
-        <View className="w-full max-w-[640px] grow gap-2 self-center p-4">
-          <View className="grow justify-center gap-4 pb-2">
-            <Card className="rounded-[24px] p-2">
-              <RevealedPainting questline={questline} fromSavedMinor={fromSavedMinor} className="rounded-row" />
-              <Text variant="strong" className="pb-1 pt-2.5 text-center">
-                {questline.title}
-              </Text>
-            </Card>
-            <View className="gap-1 px-2">
-              <Text role="heading" aria-level={2} variant="amount" className="text-center">
-                {t('questlines.celebration.title')}
-              </Text>
-              <Text tone="soft" className="text-center">
-                {t('questlines.celebration.message', { amount: format(questline.savedMinor) })}
-              </Text>
-            </View>
+      <ScrollView contentContainerClassName="grow justify-center" alwaysBounceVertical={false}>
+        {/* The top padding keeps the painting below the deposit's toast. */}
+        <View className="w-full max-w-[640px] gap-4 self-center px-4 pb-12 pt-[116px]">
+          <Card className="rounded-[24px] p-2">
+            <RevealedPainting questline={questline} fromSavedMinor={fromSavedMinor} className="rounded-row" />
+            <Text variant="strong" className="pb-1 pt-2.5 text-center">
+              {questline.title}
+            </Text>
+          </Card>
+          <View className="max-w-72 gap-1 self-center">
+            <Text role="heading" aria-level={2} variant="amount" className="text-center">
+              {t('questlines.celebration.title')}
+            </Text>
+            <Text tone="soft" className="text-center">
+              {t('questlines.celebration.message', { amount: format(questline.savedMinor) })}
+            </Text>
           </View>
-          <SaveToPhotosButton painting={painting} />
-          <Button variant="secondary" label={t('common.done')} onPress={onClose} />
         </View>
       </ScrollView>
+      <View className="w-full max-w-[640px] gap-2 self-center px-4 pb-3 pt-4">
+        <SaveToPhotosButton painting={painting} />
+        <Button variant="secondary" size="sm" label={t('common.done')} onPress={onClose} />
+        <TapBlocker />
+      </View>
       <Confetti />
     </FullScreenDialog>
   );

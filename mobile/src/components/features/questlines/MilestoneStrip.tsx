@@ -56,7 +56,7 @@ export function MilestoneStrip({ painting }: { painting: Painting }): ReactEleme
   return (
     <View className="gap-3">
       <SectionHeader title={t('questlines.milestones.title')} />
-      <View className="flex-row gap-2.5">
+      <View className="max-w-[600px] flex-row gap-2.5">
         {SCENE_ART[painting.sceneId].subjects.map((subject) => (
           <MilestoneTile
             key={subject.key}

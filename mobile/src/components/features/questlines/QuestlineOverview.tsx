@@ -1,5 +1,5 @@
 import type { Questline } from '@paintjar/core';
-import { memo, type ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useProGate } from '../../../hooks/useProGate';
 import { useTables } from '../../../hooks/useTables';
@@ -27,6 +27,44 @@ function MatchBoostRow({ percent }: { percent: number }): ReactElement {
   );
 }
 
+function SavingsInsights({ questline }: { questline: Questline }): ReactElement {
+  const contributions = <Contributions questlineId={questline.id} />;
+  const forecast = (
+    <>
+      <Forecast questline={questline} />
+      {questline.matchPercent > 0 && <MatchBoostRow percent={questline.matchPercent} />}
+    </>
+  );
+  if (questline.status !== 'active') return contributions;
+  if (questline.savedMinor === 0) return forecast;
+  return (
+    <Columns>
+      {forecast}
+      {contributions}
+    </Columns>
+  );
+}
+
+const DetailSections = memo(function DetailSections({ questline }: { questline: Questline }): ReactElement {
+  const { t } = useTranslation();
+  const painting = useTables('paintings').paintings[questline.paintingId];
+  const isFinished = questline.completedAt !== null;
+  return (
+    <>
+      {isFinished && <PaintingActions questline={questline} />}
+      <MilestoneStrip painting={painting} />
+      <SavingsInsights questline={questline} />
+      {!isFinished && (
+        <>
+          <SectionHeader title={t('questlines.detail.painting')} />
+          <PaintingActions questline={questline} />
+        </>
+      )}
+      <SectionHeader title={t('questlines.deposits.title')} />
+    </>
+  );
+});
+
 interface QuestlineOverviewProps {
   questline: Questline;
   /** False while the celebration animates the same deposit above this screen. */
@@ -39,9 +77,8 @@ export const QuestlineOverview = memo(function QuestlineOverview({
   isAnimated,
 }: QuestlineOverviewProps): ReactElement {
   const { t } = useTranslation();
-  const painting = useTables('paintings').paintings[questline.paintingId];
-  const isFinished = questline.completedAt !== null;
-  const isActive = questline.status === 'active';
+  // After a deposit, the new paint renders before the sections below it.
+  const deferredQuestline = useDeferredValue(questline);
 
   return (
     <View className="gap-3 pb-3">
@@ -49,26 +86,7 @@ export const QuestlineOverview = memo(function QuestlineOverview({
         <Notice tone="soft" icon="archive" message={t('questlines.detail.archived')} />
       )}
       <PaintingCard questline={questline} painting={painting} isAnimated={isAnimated} />
-      {isFinished && <PaintingActions questline={questline} />}
-      <MilestoneStrip painting={painting} />
-      {isActive ? (
-        <Columns>
-          <>
-            <Forecast questline={questline} />
-            {questline.matchPercent > 0 && <MatchBoostRow percent={questline.matchPercent} />}
-          </>
-          <Contributions questlineId={questline.id} />
-        </Columns>
-      ) : (
-        <Contributions questlineId={questline.id} />
-      )}
-      {!isFinished && (
-        <>
-          <SectionHeader title={t('questlines.detail.painting')} />
-          <PaintingActions questline={questline} />
-        </>
-      )}
-      <SectionHeader title={t('questlines.deposits.title')} />
+      <DetailSections questline={deferredQuestline} />
     </View>
   );
 });

@@ -37,6 +37,10 @@ export interface QuestlineForm {
   saveQuestline: () => Promise<void>;
 }
 
+function createRevealSeed(): number {
+  return Math.floor(Math.random() * SEED_RANGE);
+}
+
 function getTargetEffect(questline: Questline, targetMinor: number): QuestlineForm['targetEffect'] {
   const isTargetReached = isReached({ savedMinor: questline.savedMinor, targetMinor });
   if (questline.status === 'active' && isTargetReached) return 'targetCompletes';
@@ -86,8 +90,7 @@ export function useQuestlineForm(
 
   function createSubmission(values: QuestlineValues<number>): Submission {
     if (!questline) {
-      const seed = Math.floor(Math.random() * SEED_RANGE);
-      return { id: questlineId, kind: 'questline.create', data: { ...values, sceneId, seed } };
+      return { id: questlineId, kind: 'questline.create', data: { ...values, sceneId, seed: createRevealSeed() } };
     }
     // Unchanged fields are left out, so that they do not overwrite another device's edit.
     const changedEntries = Object.entries(values).filter(([name]) => dirtyFields[name as keyof typeof values]);
