@@ -30,7 +30,7 @@ export function PickerField<Value extends string | number>({
       onValueChange={(_value, index) => onChange(options[index].value)}
       dropdownIconColor={palette.soft}
       itemStyle={{ color: palette.ink }}
-      className="min-h-[52px] bg-transparent text-[16px] text-ink web:mx-2.5 web:*:bg-card"
+      className="min-h-[50px] bg-transparent text-[16px] text-ink web:mx-2.5 web:*:bg-card"
     >
       {options.map((option) => (
         <Picker.Item key={option.value} label={option.label} value={option.value} />

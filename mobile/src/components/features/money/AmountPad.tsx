@@ -52,7 +52,7 @@ export function AmountPad({
           cursorColor={palette.primary}
           inputMode="none"
           maxFontSizeMultiplier={1.2}
-          className="h-14 w-full p-0 text-center text-[40px] font-extrabold text-ink web:outline-none"
+          className="h-14 w-full p-0 text-center text-[40px] font-extrabold text-ink web:outline-none web:placeholder-shown:text-ink"
         />
         {!!error && <FieldError message={error} />}
       </View>
