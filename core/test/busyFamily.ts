@@ -1,13 +1,5 @@
-import {
-  addDays,
-  deriveId,
-  PRESET_STYLE_IDS,
-  SCENE_IDS,
-  weekdayOf,
-  type Change,
-  type ChangeData,
-  type ChangeKind,
-} from '../src';
+import { addDays, PRESET_STYLE_IDS, SCENE_IDS, weekdayOf, type Change, type ChangeData, type ChangeKind } from '../src';
+import { createSeededId } from './seededRandom';
 
 const GOAL_WEEKS = 9;
 const WEEKLY_DEPOSIT = 1000;
@@ -21,7 +13,7 @@ export function busyFamily(days: number, today: string, pinHash = 'salt:hash'): 
   let day = addDays(today, -days - 1);
   let second = 0;
   const make = <Kind extends ChangeKind>(kind: Kind, data: ChangeData<Kind>) => {
-    const id = deriveId('busy', String(changes.length));
+    const id = createSeededId(`busy/${changes.length}`);
     const at = new Date(Date.parse(`${day}T08:00:00Z`) + second++ * 1000).toISOString();
     changes.push({ id, at, currency: 'USD', kind, data } as Change);
     return id;

@@ -43,7 +43,9 @@ function makers(rows: AllRows, random: () => number, today: string): Makers {
       1,
       () => ({
         name: `Family ${upTo(9)}`,
-        currency: maybe(() => pick(['USD', 'EUR', 'JOD'])),
+        currency: maybe(() => pick(['USD', 'EUR', 'JOD', 'JPY'])),
+        timeZone: maybe(() => pick(['UTC', 'Pacific/Kiritimati', 'Pacific/Pago_Pago', 'Europe/London'])),
+        isPinReset: maybe(yes),
         pinHash: maybe(() => `salt:${upTo(9999)}`),
       }),
     ],
@@ -103,7 +105,15 @@ function makers(rows: AllRows, random: () => number, today: string): Makers {
         return { depositId: id, questlineId, mayReopen: yes() };
       },
     ],
-    'painting.set': [1, () => ({ ...goal(), styleId: style() })],
+    'painting.set': [
+      1,
+      () => ({
+        ...goal(),
+        styleId: style(),
+        imageRemotePath: maybe(() => `/paintings/${deriveId('image', String(upTo(5)))}`),
+        onlyIfCurrent: maybe(yes),
+      }),
+    ],
     'paintStyle.add': [
       0.5,
       () => ({ styleId: deriveId('style', String(upTo(5))), name: 'Starry', promptText: 'starry night' }),
@@ -130,7 +140,14 @@ function makers(rows: AllRows, random: () => number, today: string): Makers {
     'allowance.stop': [0.5, schedule],
     'interest.set': [1, () => ({ ...schedule(), weeklyRateBp: upTo(10) * 100 })],
     'split.set': [2, () => ({ ...schedule(), spendPercent: upTo(60), sharePercent: upTo(50) })],
-    'pause.set': [0.5, () => ({ ...schedule(), until: maybe(() => addDays(today, upTo(14))) })],
+    'pause.set': [
+      0.5,
+      () => ({
+        ...schedule(),
+        from: maybe(() => addDays(today, upTo(7))),
+        until: maybe(() => addDays(today, upTo(14))),
+      }),
+    ],
     'pause.end': [1, schedule],
     'lesson.complete': [2, () => ({ lessonId: `lesson${upTo(5)}` })],
   };

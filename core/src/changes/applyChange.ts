@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { Day, Instant } from '../calendar/days';
 import { dayOf } from '../calendar/zones';
+import { isDerivedId } from '../model/ids';
 import type { Family } from '../model/rows';
 import { currencyDecimals } from '../money/currency';
 import { exceedsEntryLimit } from '../money/readAmount';
@@ -15,7 +16,8 @@ const EARLIEST_MS = Date.UTC(2002, 0);
 const TYPED_AMOUNTS = ['amountMinor', 'targetMinor', 'rewardMinor', 'countedMinor'];
 
 const envelope = z.object({
-  id: fields.id,
+  // A row takes its change's id, so a derived id here could overwrite a history row that is not loaded.
+  id: fields.id.refine((id) => !isDerivedId(id)),
   at: z.iso.datetime({ offset: true }),
   currency: fields.currency.nullish(),
   kind: z.string(),

@@ -26,7 +26,7 @@ async function main() {
     if (seed % 500 === 0) console.log(`Seed ${seed} is done`);
   }
   await server?.stop();
-  console.table(tally);
+  console.table(Object.fromEntries(Object.entries(tally).sort()));
   console.log(`${seeds.length - failures} of ${seeds.length} seeds passed`);
   process.exitCode = failures > 0 ? 1 : 0;
 }

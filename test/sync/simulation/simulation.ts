@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { setImmediate as settle } from 'node:timers/promises';
-import { deriveId, isMember, TABLE_NAMES, TABLES, type Intent, type Row } from '@paintjar/core';
+import { isMember, TABLE_NAMES, TABLES, type Intent, type Row } from '@paintjar/core';
 import { expectBooksToBalance } from '../../../core/test/expectBooksToBalance';
 import { randomIntent } from '../../../core/test/randomIntent';
-import { seededRandom } from '../../../core/test/seededRandom';
+import { createSeededId, seededRandom } from '../../../core/test/seededRandom';
 import { MemoryServer } from '../memoryServer';
 import { byId, downloadAll } from '../syncCalls';
 import { FAMILY, TestPhone } from '../testPhone';
@@ -57,6 +57,7 @@ export class Simulation {
   async run() {
     await this.syncEveryone();
     await this.submit(this.phones[0], [{ kind: 'family.create', data: FAMILY }]);
+    assert.equal(this.promised.size, 1, 'family.create is saved, without which every later step would do nothing');
     for (let step = 0; step < STEPS; step++) {
       this.nowMs += Math.floor(this.random() < 0.04 ? this.random() * 9 * DAY_MS : this.random() * 60_000);
       await this.step(this.pick(this.phones));
@@ -78,8 +79,13 @@ export class Simulation {
     if (roll < 93) return this.attendTo(phone);
     if (roll < 95.5) return phone.crashAfter(1 + Math.floor(this.random() * 25));
     if (roll < 96.5) return this.restart(phone);
-    if (roll < 97.5) return this.clockErrors.set(phone, Math.round((this.random() - 0.5) * 60 * DAY_MS));
+    if (roll < 97.5) return this.skewClock(phone);
     phone.stores.isFull = this.random() < 0.25;
+  }
+
+  private skewClock(phone: TestPhone) {
+    this.count('clock skews');
+    this.clockErrors.set(phone, Math.round((this.random() - 0.5) * 60 * DAY_MS));
   }
 
   private async doSomething(phone: TestPhone) {
@@ -163,6 +169,8 @@ export class Simulation {
     const held = new Set(items.flatMap(({ change, dependants }) => [change, ...dependants]).map(({ id }) => id));
     for (const id of this.promised) assert.ok(witness.applied.has(id) || held.has(id), 'no saved change is lost');
     for (const id of this.denied) assert.ok(!witness.applied.has(id) && !held.has(id), 'no unsaved change turns up');
+    for (const { id } of Object.values(rows).flat()) assert.ok(!held.has(id), 'no applied entry needs attention');
+    for (const kind of witness.applied.values()) this.count(`applied ${kind}`);
     this.count('changes applied', witness.applied.size);
     this.count('changes that need attention', held.size);
   }
@@ -171,7 +179,7 @@ export class Simulation {
     return choices[Math.floor(this.random() * choices.length)];
   }
 
-  private readonly newId = () => deriveId(`simulation/${this.seed}`, String(this.idCount++));
+  private readonly newId = () => createSeededId(`simulation/${this.seed}/${this.idCount++}`);
 
   private readonly count = (event: string, times = 1) => {
     this.tally[event] = (this.tally[event] ?? 0) + times;

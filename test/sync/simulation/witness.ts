@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import type { Change } from '@paintjar/core';
+import type { Change, ChangeKind } from '@paintjar/core';
 import { MemoryLedger } from '../../../core/test/memoryLedger';
 import type { SyncCalls } from '../syncCalls';
 
@@ -13,7 +13,8 @@ export interface SimulatedAccount {
 /** Stands in front of the server and keeps its own books: each change that the server accepted, applied once. */
 export class Witness implements SyncCalls {
   readonly ledger = new MemoryLedger();
-  readonly applied = new Set<string>();
+  /** The kind of each accepted change, by change id. */
+  readonly applied = new Map<string, ChangeKind>();
   readonly complaints: unknown[] = [];
   private readonly sent = new Map<string, string>();
 
@@ -38,7 +39,7 @@ export class Witness implements SyncCalls {
       assert.equal(text, this.sent.get(change.id) ?? text, 'a change is the same each time it is sent');
       this.sent.set(change.id, text);
       if (reply.results[position].status !== 200 || this.applied.has(change.id)) continue;
-      this.applied.add(change.id);
+      this.applied.set(change.id, change.kind);
       const { outcomes } = await this.ledger.apply([change], now(), userId);
       assert.ok(outcomes[0].ok, 'the rules allow what the server accepted');
     }

@@ -32,6 +32,16 @@ it('refuses what is no change at all', async () => {
   ]);
 });
 
+it("refuses a change whose id is a derived row's id", async () => {
+  await family.add('save', 100);
+  await family.do('jar.move', { childId: family.childId, from: 'save', to: 'spend', amountMinor: 50, note: 'Toy' });
+  const derivedRow = family.rows('jarTransactions').find(({ step }) => step === 1)!;
+  expect(await family.send({ ...gift(), id: derivedRow.id })).toEqual({
+    ok: false,
+    refusal: { code: 'changeInvalid' },
+  });
+});
+
 it('counts an emoji as one character', async () => {
   expect(await family.send(gift({ note: '🎂'.repeat(200) }))).toMatchObject({ ok: true });
 });

@@ -1,10 +1,10 @@
 import fc from 'fast-check';
-import { deriveId, familyOf, RULES } from '../..';
+import { familyOf, RULES } from '../..';
 import { busyFamily } from '../../../test/busyFamily';
 import { expectBooksToBalance } from '../../../test/expectBooksToBalance';
 import { MemoryLedger } from '../../../test/memoryLedger';
 import { randomIntent } from '../../../test/randomIntent';
-import { seededRandom } from '../../../test/seededRandom';
+import { createSeededId, seededRandom } from '../../../test/seededRandom';
 
 const NOW = '2030-01-01T00:00:00.000Z';
 const HOUR_MS = 3_600_000;
@@ -24,7 +24,7 @@ it('keeps the books balanced through any changes, one at a time or as one batch'
           ? randomIntent(ledger.allRows(), random, at.slice(0, 10))
           : { kind: 'family.create', data: { name: 'Test', currency: 'USD', timeZone: 'Asia/Tokyo', pinHash: 'hash' } };
         const currency = familyOf(ledger.state)?.currency;
-        changes.push({ id: deriveId(String(seed), String(step)), at, currency, ...intent });
+        changes.push({ id: createSeededId(`${seed}/${step}`), at, currency, ...intent });
         if ((await ledger.apply(changes.slice(-1), NOW)).outcomes[0].ok) applied.add(intent.kind);
         expectBooksToBalance(ledger.allRows());
       }
