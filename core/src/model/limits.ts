@@ -13,6 +13,7 @@ export const LIMITS = {
   descriptionLength: 200,
   repaintsPerMonth: 30,
   changesPerPush: 1000,
+  currencyChangesPerPush: 3,
   pushBytes: 1024 * 1024,
   imageBytes: 5 * 1024 * 1024,
   familyImageBytes: 200 * 1024 * 1024,
