@@ -51,9 +51,7 @@ export async function expectProgress(phone: Phone, percent: number) {
 
 /** Scrolls Questline Detail to its deposit list and returns the rows. */
 export async function showDeposits(phone: Phone) {
-  await phone.page
-    .getByRole('heading', { name: 'Deposits', exact: true })
-    .evaluate((heading) => heading.scrollIntoView());
+  await phone.page.getByRole('heading', { name: 'Deposits', exact: true }).scrollIntoViewIfNeeded();
   return phone.page.getByTestId('deposit');
 }
 

@@ -34,7 +34,7 @@ test('Questline Detail and the gallery', async ({ account, openPhone }) => {
   await openQuestline(phone, DEMO_GOAL);
   await shoot(phone.page, 'questline');
 
-  await phone.text('Forecast').evaluate((heading) => heading.scrollIntoView());
+  await phone.text('The painting').scrollIntoViewIfNeeded();
   await shoot(phone.page, 'questline-forecast');
 
   await phone.button('More actions').click();

@@ -85,7 +85,7 @@ export const QuestlineOverview = memo(function QuestlineOverview({
       {questline.status === 'archived' && (
         <Notice tone="soft" icon="archive" message={t('questlines.detail.archived')} />
       )}
-      <PaintingCard questline={questline} painting={painting} isAnimated={isAnimated} />
+      <PaintingCard questline={questline} isAnimated={isAnimated} />
       <DetailSections questline={deferredQuestline} />
     </View>
   );
