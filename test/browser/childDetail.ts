@@ -52,6 +52,7 @@ export class ChildDetail {
   }
 
   async scrollHistory(offset: number) {
-    await this.phone.page.getByTestId('jar-history').evaluate((list, pixels) => (list.scrollTop += pixels), offset);
+    await this.phone.page.getByTestId('jar-history').hover();
+    await this.phone.page.mouse.wheel(0, offset);
   }
 }

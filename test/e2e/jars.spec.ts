@@ -79,6 +79,17 @@ test.describe('jar entries', () => {
     await expect(phone.button('Shelter, Given · Share, −$1.00')).toBeVisible();
   });
 
+  test('accepts a corrected amount after a refusal', async ({ account, openPhone }) => {
+    const phone = await openPhone(account);
+    const detail = await ChildDetail.open(phone, 'Ada');
+    await detail.submitEntry('Move', { amount: '45', reason: 'Bike' });
+    await expect(phone.text('The Spend jar only has $5.00.')).toBeVisible();
+    await phone.button('Delete last digit').click();
+    await phone.button('Move money').click();
+
+    await detail.expectBalance('Spend', '$1.00');
+  });
+
   test('requires a reason and preserves the typed amount', async ({ account, openPhone }) => {
     const phone = await openPhone(account);
     const detail = await ChildDetail.open(phone, 'Ada');
@@ -192,7 +203,7 @@ test.describe('counting a jar', () => {
     await expect(phone.text("That leaves out $2.00 you haven't handed over yet.")).toBeVisible();
     await expect(phone.text('$0.50 less than expected')).toBeVisible();
 
-    await phone.button('Record correction').click();
+    await phone.button('Correct by −$0.50').click();
     await detail.expectBalance('Save', '$11.50');
     await expect(phone.button('Count correction, Save, −$0.50')).toBeVisible();
   });
@@ -215,7 +226,7 @@ test.describe('counting a jar', () => {
       const detail = await ChildDetail.open(phone, 'Ada');
       await phone.setAirplaneMode(true);
       await detail.enterCount('Spend', '4');
-      await phone.button('Record correction').click();
+      await phone.button('Correct by −$1.00').click();
       await detail.expectBalance('Spend', '$4.00');
       await phone.button('Back').click();
     }

@@ -74,7 +74,7 @@ test('the split divides later pay and leaves odd cents in Save', async ({ accoun
   await phone.button(/^Pay split/).click();
   for (const label of ['Increase Spend', 'Increase Spend', 'Increase Share']) await phone.button(label).click();
   await phone.button('Save split').click();
-  await expect(phone.text('Save 85% · Spend 10% · Share 5%')).toBeVisible();
+  await expect(phone.text('Save 85%, Spend 10%, Share 5%')).toBeVisible();
   await expect.poll(() => getServerChildren(account)).toMatchObject([{ spendPercent: 10, sharePercent: 5 }]);
 
   await account.seed((seed) => {

@@ -47,7 +47,7 @@ test("marks a child's cash as handed over from Child Detail", async ({ account, 
   await seedPayday(account);
   const phone = await openPhone(account);
   await ChildDetail.open(phone, 'Ada');
-  await expect(phone.text('$2.00 still to hand over')).toBeVisible();
+  await expect(phone.text('$2.00 to hand over')).toBeVisible();
   await phone.button('Mark handed over').click();
 
   await expect.poll(() => getServerOwedAmounts(account)).toEqual({ save: 0, questline: 500 });

@@ -27,6 +27,7 @@ export function GrowthChart({ balancesMinor }: { balancesMinor: readonly number[
           area
           showDots={false}
           showHorizontalGridLines
+          labelMinGap={24}
           formatXLabel={(week) =>
             week === 0 ? t('kids.interest.projection.now') : t('kids.interest.projection.week', { week })
           }

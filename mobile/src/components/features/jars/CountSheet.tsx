@@ -7,7 +7,7 @@ import { useTranslation } from '../../../i18n';
 import { problemText } from '../../../i18n/problemText';
 import { submit } from '../../../stores/familyStore';
 import { Button, Field, Notice, Sheet, Text } from '../../ui';
-import { AmountPad } from '../money/AmountPad';
+import { AmountFormLayout } from './AmountFormLayout';
 import { formatSignedAmount, getJarName } from './formatting';
 import { JarPicker } from './JarPicker';
 import { showEntryToast } from './showEntryToast';
@@ -36,6 +36,9 @@ export function CountSheet({ child, onClose }: { child: Child; onClose: () => vo
   const expectedMinor = cashIn(jar);
   const counted = money.read(amountText, { allowZero: true });
   const differenceMinor = counted.ok ? counted.minor - expectedMinor : null;
+  const submitLabel = differenceMinor
+    ? t('kids.count.submit', { amount: formatSignedAmount(differenceMinor, money) })
+    : t('common.done');
 
   function changeAmount(text: string): void {
     setAmountText(text);
@@ -64,20 +67,14 @@ export function CountSheet({ child, onClose }: { child: Child; onClose: () => vo
       title={t('kids.count.title', { name: child.name })}
       dirty={amountText !== ''}
       onClose={onClose}
-      footer={<Button label={t(differenceMinor === 0 ? 'common.done' : 'kids.count.submit')} onPress={submitCount} />}
+      footer={<Button label={submitLabel} onPress={submitCount} />}
     >
-      <AmountPad
-        label={t('kids.count.counted')}
-        value={amountText}
-        onChange={changeAmount}
-        error={error}
-        hasQuickAmounts={false}
-      >
+      <AmountFormLayout label={t('kids.count.counted')} value={amountText} onChange={changeAmount} error={error}>
         <View className="gap-1.5">
           <View className="flex-row flex-wrap gap-x-4 gap-y-2">
             <JarPicker label={t('kids.count.jar')} value={jarKind} onChange={setJarKind} className="grow basis-32" />
             <Field label={t('kids.count.expected')} className="min-w-32 grow">
-              <View className="min-h-[54px] justify-center">
+              <View className="min-h-[52px] justify-center">
                 <Text variant="title">{money.format(expectedMinor)}</Text>
               </View>
             </Field>
@@ -89,7 +86,7 @@ export function CountSheet({ child, onClose }: { child: Child; onClose: () => vo
           )}
         </View>
         <DifferenceNotice differenceMinor={differenceMinor} />
-      </AmountPad>
+      </AmountFormLayout>
     </Sheet>
   );
 }

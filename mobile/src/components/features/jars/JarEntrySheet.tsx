@@ -1,12 +1,12 @@
 import { jarsOf, type Child } from '@paintjar/core';
 import type { ReactElement } from 'react';
-import { useFormState, useWatch } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { ScrollView, View } from 'react-native';
 import { useMoney } from '../../../hooks/useMoney';
 import { useTables } from '../../../hooks/useTables';
 import { useTranslation } from '../../../i18n';
 import { Button, Chip, FormTextField, Sheet } from '../../ui';
-import { AmountPad } from '../money/AmountPad';
+import { AmountFormLayout } from './AmountFormLayout';
 import { JarPicker } from './JarPicker';
 import { useJarEntryForm, type JarAction, type JarField } from './useJarEntryForm';
 
@@ -29,8 +29,11 @@ export function JarEntrySheet({ child, action, onClose }: JarEntrySheetProps): R
   const jars = jarsOf(useTables('jars'), child.id);
   const { form, setText, selectJar, submitEntry } = useJarEntryForm(action, child.id, onClose);
   const { control } = form;
-  const { errors } = useFormState({ control });
-  const [amount, note, from, to] = useWatch({ control, name: ['amount', 'note', 'from', 'to'] });
+  const {
+    field: { ref: amountRef, value: amount },
+    fieldState: amountState,
+  } = useController({ control, name: 'amount' });
+  const [note, from, to] = useWatch({ control, name: ['note', 'from', 'to'] });
   const selectedJars = { from, to };
 
   return (
@@ -40,11 +43,11 @@ export function JarEntrySheet({ child, action, onClose }: JarEntrySheetProps): R
       onClose={onClose}
       footer={<Button label={t(`kids.entry.${action}.submit`)} onPress={submitEntry} />}
     >
-      <AmountPad
+      <AmountFormLayout
+        ref={amountRef}
         value={amount}
         onChange={(text) => setText('amount', text)}
-        error={errors.amount?.message}
-        hasQuickAmounts={false}
+        error={amountState.error?.message}
       >
         <View className="flex-row flex-wrap gap-2">
           {JAR_FIELDS[action].map((field) => (
@@ -77,7 +80,7 @@ export function JarEntrySheet({ child, action, onClose }: JarEntrySheetProps): R
             <Chip key={reason} label={reason} selected={reason === note} onPress={() => setText('note', reason)} />
           ))}
         </ScrollView>
-      </AmountPad>
+      </AmountFormLayout>
     </Sheet>
   );
 }

@@ -9,7 +9,7 @@ export function SplitRow({ child, onPress }: { child: Child; onPress: () => void
   const percents = splitAmount(100, child);
   const summary = JAR_KINDS.filter((jar) => percents[jar] > 0)
     .map((jar) => t('kids.jarAmount', { jar: getJarName(jar), amount: formatPercent(percents[jar]) }))
-    .join(' · ');
+    .join(', ');
   return (
     <ListRow
       icon="pie-chart"

@@ -55,7 +55,7 @@ export function useJarEntryForm(action: JarAction, childId: string, onSaved: () 
 
   async function saveEntry(values: EntryValues<number>): Promise<void> {
     const result = await submit(createIntent(action, childId, values));
-    if (!result.ok) return form.setError('amount', { message: problemText(result.problem) });
+    if (!result.ok) return form.setError('amount', { message: problemText(result.problem) }, { shouldFocus: true });
     onSaved();
     const message = t(`kids.entry.${action}.done`, {
       amount: money.format(values.amount),

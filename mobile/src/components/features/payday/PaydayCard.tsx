@@ -26,7 +26,7 @@ function usePayday(): { total: string; payees: Payee[] } {
     amount: format(owedMinor),
     detail: jars
       .map((jar) => t('kids.jarAmount', { jar: t(`common.jars.${jar.kind}`), amount: format(jar.owedMinor) }))
-      .join(' · '),
+      .join(', '),
     leading: <Avatar name={name} colour={colour} size={36} />,
     rows: jars,
   }));
