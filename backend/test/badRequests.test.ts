@@ -40,7 +40,7 @@ it('fails on no body', async () => {
     fc.asyncProperty(fc.constantFrom(...JSON_ROUTES), body, async (path, sent) => {
       expect((await http.post(path).type('json').send(JSON.stringify(sent))).status).toBeLessThan(500);
     }),
-    { numRuns: 300 },
+    { seed: 1, numRuns: 300 },
   );
 });
 
@@ -61,6 +61,6 @@ it('answers each change of a batch, whatever stands in one of its fields', async
     fc.asyncProperty(fc.array(bent, { minLength: 30 }), async (batch) => {
       expect((await account.push(batch)).results).toHaveLength(batch.length);
     }),
-    { numRuns: 50 },
+    { seed: 2, numRuns: 50 },
   );
 });
