@@ -1,11 +1,8 @@
-import { once } from 'node:events';
-import type { AddressInfo } from 'node:net';
-import { join } from 'node:path';
 import { test as base, expect, type BrowserContextOptions, type Page } from '@playwright/test';
-import express from 'express';
 import type { StoreSettings } from '../../dev/mobile/billing/storeSettings';
 import { startServer, type ServerOptions, type TestServer } from '../support/server';
 import { Account } from './account';
+import { startAppServer } from './appServer';
 import { PHONE, Phone } from './phone';
 
 export { expect };
@@ -45,12 +42,9 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
   appUrl: [
     async ({}, provide) => {
       if (process.env.APP_URL) return provide(process.env.APP_URL);
-      const site = express()
-        .use(express.static(join(__dirname, '../../dev/mobile/dist')))
-        .listen(0, '127.0.0.1');
-      await once(site, 'listening');
-      await provide(`http://127.0.0.1:${(site.address() as AddressInfo).port}`);
-      site.close();
+      const appServer = await startAppServer();
+      await provide(appServer.url);
+      appServer.stop();
     },
     { scope: 'worker' },
   ],
