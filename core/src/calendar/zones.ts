@@ -3,12 +3,24 @@ import { addDays, type Day, type Instant } from './days';
 const QUARTER_HOUR_MS = 900_000;
 const formats = new Map<string, Intl.DateTimeFormat>();
 
+// Another device can sync a renamed zone to an Android phone whose tz database has only the former name.
+const FORMER_ZONE_NAMES = new Map([
+  ['america/nuuk', 'America/Godthab'],
+  ['europe/kyiv', 'Europe/Kiev'],
+  ['pacific/kanton', 'Pacific/Enderbury'],
+]);
+
 // Time-zone libraries read offsets through parts of Intl that Hermes lacks; plain formatting is there on every engine.
 function formatFor(timeZone: string): Intl.DateTimeFormat {
   const key = timeZone.toLowerCase();
   const format =
     formats.get(key) ??
-    new Intl.DateTimeFormat('en-US', { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' });
+    new Intl.DateTimeFormat('en-US', {
+      timeZone: FORMER_ZONE_NAMES.get(key) ?? timeZone,
+      year: 'numeric',
+      month: '2-digit',
+      day: '2-digit',
+    });
   formats.set(key, format);
   return format;
 }

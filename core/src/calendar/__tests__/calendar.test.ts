@@ -23,3 +23,10 @@ it.each([
 it('finds midnight after a day of 23 hours', () => {
   expect(nextMidnight('2027-03-28T00:30:00.000Z', 'Europe/London')).toBe('2027-03-28T23:00:00.000Z');
 });
+
+it('formats Europe/Kyiv by its former name, which older Android phones require', () => {
+  const dateTimeFormat = jest.spyOn(Intl, 'DateTimeFormat');
+  expect(dayOf('2027-01-03T22:00:00Z', 'Europe/Kyiv')).toBe('2027-01-04');
+  expect(dateTimeFormat).toHaveBeenCalledWith('en-US', expect.objectContaining({ timeZone: 'Europe/Kiev' }));
+  dateTimeFormat.mockRestore();
+});
