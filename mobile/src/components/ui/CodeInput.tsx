@@ -80,7 +80,8 @@ export function CodeInput({ value, onChange, onComplete, disabled, ...field }: C
           onChangeText={enter}
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}
-          className="absolute h-full w-full text-transparent web:outline-none"
+          // Android treats `transparent` (color value 0) as unset and draws the text.
+          className="absolute h-full w-full text-white/0 web:outline-none"
         />
       </View>
     </Field>

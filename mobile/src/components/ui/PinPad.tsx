@@ -70,7 +70,8 @@ export function PinPad({ onComplete, label, error, disabled }: PinPadProps): Rea
             readOnly={disabled}
             value={pin}
             onChangeText={enter}
-            className="absolute h-full w-full text-transparent web:outline-none"
+            // Android treats `transparent` (color value 0) as unset and draws the text.
+            className="absolute h-full w-full text-white/0 web:outline-none"
           />
         </View>
       </Animated.View>
