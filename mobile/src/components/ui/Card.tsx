@@ -32,7 +32,15 @@ export function Card({ tone, onPress, disabled, className, children, ...props }:
       </View>
     );
   return (
-    <Pressable role="button" disabled={disabled} onPress={press} className={cn(look, 'active:opacity-70')} {...props}>
+    <Pressable
+      // Otherwise Android fades each child separately, and a pressed card shows the painting through its sketch.
+      needsOffscreenAlphaCompositing
+      role="button"
+      disabled={disabled}
+      onPress={press}
+      className={cn(look, 'active:opacity-70')}
+      {...props}
+    >
       {wash}
       {children}
     </Pressable>

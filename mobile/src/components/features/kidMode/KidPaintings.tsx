@@ -57,6 +57,7 @@ export function KidPaintings({ child }: { child: Child }): ReactElement {
           contentContainerClassName="gap-2"
           renderItem={({ item }) => (
             <Pressable
+              needsOffscreenAlphaCompositing
               role="button"
               aria-label={item.title}
               onPress={() => setSelectedId(item.id)}

@@ -19,6 +19,7 @@ export function PaintingCard({ questline, isAnimated }: PaintingCardProps): Reac
     <Card className="rounded-[24px] p-0">
       <QuestlineHero questline={questline}>
         <Pressable
+          needsOffscreenAlphaCompositing
           role="button"
           aria-label={t('questlines.list.view', { title: questline.title })}
           onPress={() => setIsViewerOpen(true)}
