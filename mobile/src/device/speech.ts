@@ -7,7 +7,15 @@ export const speech: Speech = {
   async speak(text, language) {
     await stop();
     await new Promise<void>((resolve, reject) =>
-      speak(text, { language, rate: CHILD_PACE, onDone: () => resolve(), onStopped: () => resolve(), onError: reject }),
+      speak(text, {
+        language,
+        rate: CHILD_PACE,
+        // The app's default audio session is muted by an iPhone's silent switch.
+        useApplicationAudioSession: false,
+        onDone: () => resolve(),
+        onStopped: () => resolve(),
+        onError: reject,
+      }),
     );
   },
   stop,
