@@ -49,6 +49,8 @@ export const browserDevice: DeviceServices = {
   speech,
   reminders,
   haptics: { tap: stayStill, success: stayStill, error: stayStill },
+  // A browser's screen reader uses the ARIA roles and DOM focus instead.
+  screenReader: { announceMessage: () => undefined, moveFocus: () => undefined },
   openSettings: () => Promise.resolve(toast({ tone: 'soft', message: 'On a phone this opens the system settings.' })),
   DateField,
 };

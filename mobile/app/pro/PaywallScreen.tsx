@@ -41,7 +41,11 @@ export function PaywallScreen({ navigation, route }: RouteProps<'Paywall'>): Rea
   const footer = isForSale && (status !== 'loading' || outcome) && (
     <>
       {outcome && (
-        <Notice tone={outcome.endsWith('Failed') ? 'danger' : 'soft'} message={t(`pro.outcomes.${outcome}`)} />
+        <Notice
+          isAnnounced
+          tone={outcome.endsWith('Failed') ? 'danger' : 'soft'}
+          message={t(`pro.outcomes.${outcome}`)}
+        />
       )}
       {status === 'ready' ? (
         <Checkout plan={plan} isBusy={isBusy} onBuy={() => buy(plan.id)} />

@@ -6,6 +6,7 @@ import { images } from './images';
 import { network } from './network';
 import { photos } from './photos';
 import { reminders } from './reminders';
+import { screenReader } from './screenReader';
 import { secrets } from './secrets';
 import { speech } from './speech';
 import { storage } from './storage';
@@ -21,6 +22,7 @@ export const phoneDevice: DeviceServices = {
   speech,
   reminders,
   haptics,
+  screenReader,
   openSettings: () => Linking.openSettings(),
   DateField,
 };

@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { HostInstance } from 'react-native';
 
 export interface KeyValueStore {
   get(key: string): Promise<string | null>;
@@ -80,6 +81,12 @@ export interface Haptics {
   error(): void;
 }
 
+/** VoiceOver or TalkBack. The calls have no effect while it is off. */
+export interface ScreenReader {
+  announceMessage(message: string): void;
+  moveFocus(element: HostInstance): void;
+}
+
 /** Dates are 'yyyy-MM-dd'. */
 export interface DateFieldProps {
   label: string;
@@ -99,6 +106,7 @@ export interface DeviceServices {
   speech: Speech;
   reminders: Reminders;
   haptics: Haptics;
+  screenReader: ScreenReader;
   /** Opens the app's page in the system settings. */
   openSettings: () => Promise<void>;
   DateField: ComponentType<DateFieldProps>;

@@ -1,8 +1,9 @@
 import { cn } from '@gluestack-ui/utils/nativewind-utils';
-import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { View } from 'react-native';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 export interface FieldProps {
   label: string;
@@ -12,9 +13,7 @@ export interface FieldProps {
 }
 
 export function FieldError({ message, className }: { message: string; className?: string }): ReactElement {
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
   return (
     <View className={cn('flex-row items-start gap-1.5', className)}>
       <Icon name="alert-circle" tone="danger" size={17} />

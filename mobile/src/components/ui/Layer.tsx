@@ -74,7 +74,13 @@ export function Layer({ onDismiss, children }: PropsWithChildren<{ onDismiss: ()
     const content = (
       <NavigationContext value={navigation}>
         <NavigationRouteContext value={route}>
-          <View aria-hidden={!onTop} onAccessibilityEscape={onDismiss} className={cn('flex-1', !active && 'hidden')}>
+          {/* React Native would flatten this view, and VoiceOver's escape gesture needs it as a native ancestor. */}
+          <View
+            collapsable={false}
+            aria-hidden={!onTop}
+            onAccessibilityEscape={onDismiss}
+            className={cn('flex-1', !active && 'hidden')}
+          >
             <Pressable
               aria-hidden
               tabIndex={-1}

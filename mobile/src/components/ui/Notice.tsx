@@ -6,6 +6,7 @@ import { Button } from './Button';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 import type { Action } from './useGuardedPress';
 
 const icons: Partial<Record<Tone, IconName>> = { success: 'checkmark-circle', danger: 'alert-circle' };
@@ -16,10 +17,21 @@ interface NoticeProps {
   tone?: Tone;
   icon?: IconName;
   action?: Action;
+  /** Whether a screen reader announces `message` when it appears. Defaults to true for the `danger` tone. */
+  isAnnounced?: boolean;
   className?: string;
 }
 
-export function Notice({ message, title, tone = 'primary', icon, action, className }: NoticeProps): ReactElement {
+export function Notice({
+  message,
+  title,
+  tone = 'primary',
+  icon,
+  action,
+  isAnnounced = tone === 'danger',
+  className,
+}: NoticeProps): ReactElement {
+  useAnnouncement(isAnnounced ? message : undefined);
   return (
     <Card
       tone={tone}

@@ -9,9 +9,9 @@ import { useTranslation } from '../../i18n';
 import { useIsWide } from '../layout/useIsWide';
 import { IconButton } from './Button';
 import { confirmDiscard } from './confirm';
+import { DialogTitle } from './DialogTitle';
 import { Layer } from './Layer';
 import { SheetScroll } from './SheetScroll';
-import { Text } from './Text';
 
 const RISE = 80;
 const DRAG_TO_CLOSE = 90;
@@ -84,9 +84,7 @@ function Panel({ title, onClose, footer, scroll = true, children }: SheetProps):
               <View collapsable={false} className="pl-5 pr-2 pt-2">
                 {!wide && <View className="mr-3 h-[5px] w-9 self-center rounded-full bg-soft/30" />}
                 <View className="flex-row items-center gap-2">
-                  <Text role="heading" aria-level={2} variant="heading" className="flex-1">
-                    {title}
-                  </Text>
+                  <DialogTitle className="flex-1">{title}</DialogTitle>
                   <IconButton icon="close" tone="soft" label={t('common.close')} onPress={onClose} />
                 </View>
               </View>

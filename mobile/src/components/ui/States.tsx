@@ -5,6 +5,7 @@ import { usePalette, type Tone } from '../../theme';
 import { Button } from './Button';
 import { IconWell, type IconName } from './Icon';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 import type { Action, PressHandler } from './useGuardedPress';
 
 interface EmptyStateProps {
@@ -60,12 +61,14 @@ interface ErrorStateProps {
 
 export function ErrorState({ title, hint, icon = 'alert-circle-outline', onRetry }: ErrorStateProps): ReactElement {
   const { t } = useTranslation();
+  const heading = title ?? t('common.failed.title');
+  useAnnouncement(heading);
   return (
     <View role="alert" className="grow">
       <EmptyState
         icon={icon}
         tone="danger"
-        title={title ?? t('common.failed.title')}
+        title={heading}
         hint={hint}
         action={{ label: t('common.tryAgain'), onPress: onRetry }}
       />

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useTranslation } from '../../i18n';
+import { services } from '../../services/appServices';
 import { IconButton } from './Button';
 import { Field, type FieldProps } from './Field';
 import { Text } from './Text';
@@ -26,6 +27,12 @@ export function Stepper({
 }: StepperProps): ReactElement {
   const { t } = useTranslation();
   const { label } = field;
+
+  function changeValue(nextValue: number): void {
+    onChange(nextValue);
+    services().device.screenReader.announceMessage(format(nextValue));
+  }
+
   return (
     <Field {...field}>
       <View
@@ -39,9 +46,9 @@ export function Stepper({
           className="rounded-[10px]"
           label={t('common.decrease', { label })}
           disabled={value <= min}
-          onPress={() => onChange(Math.max(min, value - step))}
+          onPress={() => changeValue(Math.max(min, value - step))}
         />
-        <Text aria-live="polite" variant="heading" className="flex-1 text-center">
+        <Text variant="heading" className="flex-1 text-center">
           {format(value)}
         </Text>
         <IconButton
@@ -50,7 +57,7 @@ export function Stepper({
           className="rounded-[10px]"
           label={t('common.increase', { label })}
           disabled={value >= max}
-          onPress={() => onChange(Math.min(max, value + step))}
+          onPress={() => changeValue(Math.min(max, value + step))}
         />
       </View>
     </Field>

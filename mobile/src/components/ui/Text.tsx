@@ -1,5 +1,5 @@
 import { tva } from '@gluestack-ui/utils/nativewind-utils';
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import type { TextTone } from '../../theme';
 
@@ -38,6 +38,7 @@ const textClass = tva({ variants: { variant: variants, tone: colours } });
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   tone?: TextTone;
+  ref?: Ref<NativeText>;
 }
 
 export function Text({ variant = 'body', tone = 'ink', className, ...props }: TextProps): ReactElement {

@@ -1,8 +1,9 @@
 import { OverlayContainer } from '@gluestack-ui/core/overlay/aria';
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, Pressable, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { services } from '../../services/appServices';
 import { Notice } from './Notice';
 import { dismissToast, useToast, type ToastOptions } from './toastStore';
 
@@ -39,7 +40,12 @@ function Toast({ shown }: { shown: ToastOptions }): ReactElement {
           onPress={dismissToast}
           className="rounded-button bg-card"
         >
-          <Notice message={message} tone={tone} action={action && { label: action.label, onPress: act }} />
+          <Notice
+            message={message}
+            tone={tone}
+            isAnnounced={false}
+            action={action && { label: action.label, onPress: act }}
+          />
         </Pressable>
       </Animated.View>
     </View>
@@ -51,7 +57,7 @@ export function ToastHost(): ReactElement | null {
 
   useEffect(() => {
     if (!shown) return;
-    AccessibilityInfo.announceForAccessibility(shown.message);
+    services().device.screenReader.announceMessage(shown.message);
     const timer = setTimeout(dismissToast, shown.action || shown.tone === 'danger' ? LONG_MS : SHORT_MS);
     return () => clearTimeout(timer);
   }, [shown]);

@@ -3,6 +3,7 @@ import { ScrollView, View } from 'react-native';
 import { create } from 'zustand';
 import { i18n, useTranslation } from '../../i18n';
 import { Button } from './Button';
+import { DialogTitle } from './DialogTitle';
 import { IconWell, type IconName } from './Icon';
 import { Layer } from './Layer';
 import { Text } from './Text';
@@ -61,9 +62,7 @@ export function ConfirmHost(): ReactElement | null {
               tone={tone}
               icon={icon ?? (tone === 'danger' ? 'trash-outline' : 'help-circle-outline')}
             />
-            <Text role="heading" aria-level={2} variant="heading" className="mb-1.5 mt-4">
-              {title}
-            </Text>
+            <DialogTitle className="mb-1.5 mt-4">{title}</DialogTitle>
             <Text tone="soft">{message}</Text>
           </ScrollView>
           <View className="flex-row flex-wrap-reverse gap-2">

@@ -29,6 +29,7 @@ function OvershootNotice({ excessMinor, completingMinor, onChangeAmount }: Overs
   };
   return (
     <Notice
+      isAnnounced
       tone="gold"
       icon="trophy"
       message={t('questlines.sheet.beyondTarget', { amount: money.format(excessMinor) })}

@@ -22,6 +22,7 @@ export function SaveToPhotosButton({ painting }: { painting: Painting }): ReactE
     <>
       {isDenied && (
         <Notice
+          isAnnounced
           tone="gold"
           icon="lock-closed"
           message={t('keepsakes.photos.denied')}

@@ -1,6 +1,6 @@
 import { PAINTING_HEIGHT, type Painting } from '@paintjar/core';
 import { useEffect, useState, type ReactElement } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import type { SceneSubject } from '../../../../assets/paintings';
 import { useTranslation } from '../../../i18n';
@@ -26,7 +26,7 @@ export function DiscoveryBanner({ painting, subject }: DiscoveryBannerProps): Re
 
   useEffect(() => {
     scale.set(withSpring(1, { duration: 450, dampingRatio: 0.55 }));
-    AccessibilityInfo.announceForAccessibility(message);
+    services().device.screenReader.announceMessage(message);
     services().device.haptics.success();
     const timer = setTimeout(() => setIsShown(false), SHOWN_MS);
     return () => clearTimeout(timer);

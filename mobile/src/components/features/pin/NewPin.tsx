@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useTranslation } from '../../../i18n';
 import { hashPin } from '../../../services/pinHash';
-import { PinPad, Text } from '../../ui';
+import { PinPad, Text, useAnnouncement } from '../../ui';
 
 /** Asks for a PIN twice, and calls `onChosen` with its hash when both entries match. */
 export function NewPin({ onChosen }: { onChosen: (pinHash: string) => unknown }): ReactElement {
@@ -10,6 +10,7 @@ export function NewPin({ onChosen }: { onChosen: (pinHash: string) => unknown })
   const [firstEntry, setFirstEntry] = useState<string | null>(null);
   const [hasMismatch, setHasMismatch] = useState(false);
   const prompt = t(firstEntry === null ? 'pin.choose' : 'pin.repeat');
+  useAnnouncement(prompt);
 
   async function submitEntry(pin: string): Promise<boolean> {
     const isMismatch = firstEntry !== null && firstEntry !== pin;

@@ -3,7 +3,7 @@ import { ScrollView, View } from 'react-native';
 import { useMoney } from '../../../hooks/useMoney';
 import { useTables } from '../../../hooks/useTables';
 import { useTranslation } from '../../../i18n';
-import { Button, Card, Confetti, Text } from '../../ui';
+import { Button, Card, Confetti, DialogTitle, Text } from '../../ui';
 import { TapBlocker } from '../deposits/TapBlocker';
 import { SaveToPhotosButton } from '../keepsakes/SaveToPhotosButton';
 import { FullScreenDialog } from '../painting/FullScreenDialog';
@@ -26,9 +26,9 @@ export function GoalCelebration({ questline, fromSavedMinor, onClose }: GoalComp
             </Text>
           </Card>
           <View className="max-w-72 gap-1 self-center">
-            <Text role="heading" aria-level={2} variant="amount" className="text-center">
+            <DialogTitle variant="amount" className="text-center">
               {t('questlines.celebration.title')}
-            </Text>
+            </DialogTitle>
             <Text tone="soft" className="text-center">
               {t('questlines.celebration.message', { amount: format(questline.savedMinor) })}
             </Text>

@@ -2,7 +2,7 @@ import { PAINTING_HEIGHT, PAINTING_WIDTH, type Questline } from '@paintjar/core'
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useTranslation } from '../../../i18n';
-import { Button, IconButton, Text } from '../../ui';
+import { Button, DialogTitle, IconButton, Text } from '../../ui';
 import { FullScreenDialog } from '../painting/FullScreenDialog';
 import { PinchZoom } from '../painting/PinchZoom';
 import { RevealedPainting } from '../painting/RevealedPainting';
@@ -38,9 +38,9 @@ export function PaintingViewer({ questline, onClose, onOpenDetails }: PaintingVi
         </PinchZoom>
       </View>
       <View className="w-full max-w-[560px] gap-1 self-center p-4">
-        <Text role="heading" aria-level={2} variant="title" className="text-center">
+        <DialogTitle variant="title" className="text-center">
           {questline.title}
-        </Text>
+        </DialogTitle>
         <Text tone="soft" className="mb-3 text-center">
           {caption}
         </Text>

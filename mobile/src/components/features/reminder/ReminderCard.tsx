@@ -73,6 +73,7 @@ export function ReminderCard(): ReactElement {
       )}
       {isDenied && (
         <Notice
+          isAnnounced
           className="mb-3"
           icon="notifications-off"
           message={t('settings.reminder.denied')}

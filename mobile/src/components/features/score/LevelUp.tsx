@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useTranslation } from '../../../i18n';
 import { services } from '../../../services/appServices';
 import { LevelBadge } from '../../art';
-import { Button, Confetti, Layer, Text } from '../../ui';
+import { Button, Confetti, DialogTitle, Layer, Text } from '../../ui';
 import { useLayers } from '../../ui/Layer';
 import { useScore } from './useScore';
 
@@ -40,9 +40,9 @@ export function LevelUp(): ReactElement | null {
           className="w-full max-w-[340px] items-center gap-2 rounded-hero border border-line bg-card p-6"
         >
           <LevelBadge level={lastShownLevel.id} size={148} />
-          <Text role="heading" aria-level={2} variant="title" className="text-center">
+          <DialogTitle variant="title" className="text-center">
             {title}
-          </Text>
+          </DialogTitle>
           <Text tone="soft" className="text-center">
             {t('score.levelUp.message')}
           </Text>

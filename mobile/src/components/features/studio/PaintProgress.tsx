@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useTranslation } from '../../../i18n';
-import { Button, IconWell, ProgressBar, Text } from '../../ui';
+import { Button, IconWell, ProgressBar, Text, useAnnouncement } from '../../ui';
 
 const TICK_MS = 80;
 const TYPICAL_DURATION_MS = 3000;
@@ -26,14 +26,14 @@ export function PaintProgress({ onCancel }: { onCancel: () => void }): ReactElem
     return () => clearInterval(timer);
   }, []);
   const phase = getPhase(elapsedMs);
+  const phaseText = t(`studio.progress.${phase}`);
+  useAnnouncement(phaseText);
 
   return (
     <View className="min-h-14 flex-row items-center gap-3">
       <IconWell icon="brush" />
       <View className="flex-1 gap-1.5">
-        <Text variant="strong" aria-live="polite">
-          {t(`studio.progress.${phase}`)}
-        </Text>
+        <Text variant="strong">{phaseText}</Text>
         <ProgressBar label={t('studio.progress.label')} percent={estimatePercent(elapsedMs)} />
       </View>
       {/* It replaces the submit button, so it starts disabled to absorb a double tap. */}

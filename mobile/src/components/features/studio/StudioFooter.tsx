@@ -47,7 +47,7 @@ export function StudioFooter({ request, quota, onSubmit }: StudioFooterProps): R
   const errorCode = isOffline ? 'offline' : (requestErrorCode ?? quotaErrorCode);
   return (
     <>
-      {!!errorCode && !isDescriptionError(errorCode) && <Notice {...getNoticeProps(errorCode, quota)} />}
+      {!!errorCode && !isDescriptionError(errorCode) && <Notice isAnnounced {...getNoticeProps(errorCode, quota)} />}
       <Button icon="brush" label={t('studio.describe.submit')} disabled={isOffline} onPress={onSubmit} />
     </>
   );
