@@ -1,4 +1,4 @@
-import { Module, type DynamicModule } from '@nestjs/common';
+import { Module, type DynamicModule, type Type } from '@nestjs/common';
 import { ConfigModule } from '@nestjs/config';
 import { APP_FILTER, APP_PIPE } from '@nestjs/core';
 import { ScheduleModule } from '@nestjs/schedule';
@@ -24,6 +24,8 @@ export interface AppOptions {
   logLevel?: LevelWithSilent;
   signInLimits?: Partial<SignInLimits>;
   paintTimeoutMs?: number;
+  /** Served in addition to the API, behind the same middleware and session guard. */
+  extraControllers?: Type[];
 }
 
 @Module({
@@ -53,6 +55,7 @@ export class AppModule {
         ConfigModule.forRoot({ isGlobal: true, ignoreEnvFile: true, load: [settingsConfig] }),
         LoggerModule.forRoot(loggerParams(logLevel)),
       ],
+      controllers: options.extraControllers,
       providers: [
         { provide: SERVICES, useValue: services },
         { provide: SIGN_IN_LIMITS, useValue: { ...USUAL_SIGN_IN_LIMITS, ...signInLimits } },

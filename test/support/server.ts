@@ -1,7 +1,7 @@
 import { EventEmitter, once } from 'node:events';
 import path from 'node:path';
 import { createDatabase } from './database';
-import { runFromSource } from './serverProcess';
+import { runCompiled, runFromSource } from './serverProcess';
 import { codeIn, signIn, type SignedIn } from './signIn';
 
 const CODE_WAIT_MS = 15_000;
@@ -14,6 +14,8 @@ export interface EntryOptions {
   /** Replaces the real painter with `stubPainter`. */
   stubPainter?: boolean;
   paintTimeoutMs?: number;
+  /** Adds the benchmark's `/baseline` routes. */
+  baselineRoutes?: boolean;
 }
 
 export type EntryMessage = { port: number } | { sent: { to: string; text: string } };
@@ -23,6 +25,8 @@ export interface ServerOptions extends EntryOptions {
   databaseUrl?: string;
   /** Further settings, such as PORT or TRUST_PROXY. */
   env?: Record<string, string>;
+  /** The path of a compiled `serverEntry.js`. By default the server runs from its TypeScript source. */
+  compiledEntry?: string;
 }
 
 export interface TestServer {
@@ -38,7 +42,12 @@ export interface TestServer {
 }
 
 /** Runs the real server in a process of its own, on a free loopback port. */
-export async function startServer({ databaseUrl, env, ...options }: ServerOptions = {}): Promise<TestServer> {
+export async function startServer({
+  databaseUrl,
+  env,
+  compiledEntry,
+  ...options
+}: ServerOptions = {}): Promise<TestServer> {
   const database = databaseUrl ? { url: databaseUrl, drop: () => Promise.resolve() } : await createDatabase();
   const settings = {
     DATABASE_URL: database.url,
@@ -47,8 +56,9 @@ export async function startServer({ databaseUrl, env, ...options }: ServerOption
     PORT: '0',
     TRUST_PROXY: '',
   };
-  const entry = path.join(__dirname, 'serverEntry.ts');
-  const { child, output, ended } = runFromSource(entry, { ...settings, ...env }, [JSON.stringify(options)]);
+  const entry = compiledEntry ?? path.join(__dirname, 'serverEntry.ts');
+  const runEntry = compiledEntry ? runCompiled : runFromSource;
+  const { child, output, ended } = runEntry(entry, { ...settings, ...env }, [JSON.stringify(options)]);
 
   const unread = new Map<string, string>();
   const arrivals = new EventEmitter().setMaxListeners(0);

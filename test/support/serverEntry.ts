@@ -3,6 +3,7 @@ import type { SmsSender } from '../../backend/src/messaging/senders';
 import { createWorkerPainter } from '../../backend/src/paint-styles/worker-painter';
 import type { Services } from '../../backend/src/services';
 import { start } from '../../backend/src/start';
+import { BaselineController } from '../bench/server/baseline.controller';
 import type { EntryMessage, EntryOptions } from './server';
 import { stubPainter } from './stubPainter';
 
@@ -40,4 +41,5 @@ void start(services, {
   corsOrigin: true,
   signInLimits: options.realLimits ? {} : liftedLimits,
   paintTimeoutMs: options.paintTimeoutMs,
+  extraControllers: options.baselineRoutes ? [BaselineController] : [],
 }).then(({ port }) => tell({ port }));

@@ -20,6 +20,21 @@ export function runFromSource(entry: string, env: Record<string, string>, args: 
     env: { ...process.env, NODE_OPTIONS: '', TS_NODE_PROJECT: path.join(BACKEND_DIR, 'tsconfig.json'), ...env },
     silent: true,
   });
+  return captureOutput(child);
+}
+
+/** Runs a compiled server entry point with the Node flags of `npm start`. */
+export function runCompiled(entry: string, env: Record<string, string>, args: string[] = []): ServerProcess {
+  const child = fork(entry, args, {
+    cwd: BACKEND_DIR,
+    execArgv: ['--enable-source-maps'],
+    env: { ...process.env, ...env },
+    silent: true,
+  });
+  return captureOutput(child);
+}
+
+function captureOutput(child: ChildProcess): ServerProcess {
   const chunks: string[] = [];
   for (const stream of [child.stdout, child.stderr]) {
     stream?.setEncoding('utf8').on('data', (chunk: string) => {
