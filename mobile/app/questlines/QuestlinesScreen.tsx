@@ -60,7 +60,7 @@ export function QuestlinesScreen({ navigation }: RouteProps<'Questlines'>): Reac
     <ParentScreen
       title={t('nav.sections.Questlines')}
       footer={<Button icon="add" label={t('questlines.new')} onPress={() => navigation.navigate('QuestlineForm')} />}
-      scroll={false}
+      scroll={items.length === 0}
       className="px-2.5"
     >
       {items.length > 0 ? (

@@ -38,7 +38,8 @@ export function Notice({
       role={tone === 'danger' ? 'alert' : 'status'}
       className={cn('flex-row flex-wrap items-center justify-end rounded-[14px] px-3.5 py-1', className)}
     >
-      <View className="shrink grow basis-48 flex-row items-center gap-2.5 py-2.5">
+      {/* No `shrink`: Yoga ignores the basis of a row's only flexible child if it can shrink, and `action` would not wrap. */}
+      <View className="grow basis-48 flex-row items-center gap-2.5 py-2.5">
         <Icon name={icon ?? icons[tone] ?? 'information-circle'} tone={tone} />
         <View className="flex-1">
           {!!title && <Text variant="strong">{title}</Text>}

@@ -17,7 +17,7 @@ function OwedCashRow({ childId }: { childId: string }): ReactElement | null {
   const amount = money.format(owed.owedMinor);
   return (
     <View className="-mb-3 flex-row flex-wrap items-center justify-end border-t border-line pt-1">
-      <Text variant="caption" tone="soft" className="shrink grow basis-24 py-1">
+      <Text variant="caption" tone="soft" className="grow basis-24 py-1">
         {t('kids.payday.owed', { amount })}
       </Text>
       <Button
