@@ -1,5 +1,5 @@
 import { createDrawerNavigator } from '@react-navigation/drawer';
-import { DarkTheme, DefaultTheme, getFocusedRouteNameFromRoute, NavigationContainer } from '@react-navigation/native';
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, ReactElement } from 'react';
 import { choreScreens } from '../../app/chores';
@@ -14,7 +14,7 @@ import { useIsWide } from '../components/layout';
 import { usePalette, useScheme } from '../theme';
 import { DrawerMenu } from './DrawerMenu';
 import { navigationRef } from './navigationRef';
-import { isSection } from './routes';
+import { isDrawerRoute } from './routes';
 
 const Drawer = createDrawerNavigator();
 const Stack = createNativeStackNavigator();
@@ -38,7 +38,7 @@ function ParentStack(): ReactElement {
           key={name}
           name={name}
           component={screen as ComponentType}
-          options={isSection(name) ? { animation: 'none', gestureEnabled: false } : undefined}
+          options={({ route }) => (isDrawerRoute(route) ? { animation: 'none', gestureEnabled: false } : {})}
         />
       ))}
     </Stack.Navigator>
@@ -55,12 +55,12 @@ export function ParentNavigator(): ReactElement {
     <NavigationContainer ref={navigationRef} theme={{ ...base, colors }} documentTitle={{ enabled: false }}>
       <Drawer.Navigator
         drawerContent={(props) => <DrawerMenu {...props} />}
-        screenOptions={({ route }) => ({
+        screenOptions={({ navigation }) => ({
           headerShown: false,
           drawerType: isWide ? 'permanent' : 'front',
           drawerStyle: { width: isWide ? 216 : 288 },
           overlayColor: palette.scrim,
-          swipeEnabled: isSection(getFocusedRouteNameFromRoute(route) ?? 'Home'),
+          swipeEnabled: isDrawerRoute(navigation.getState().routes[0].state?.routes.at(-1) ?? { name: 'Home' }),
         })}
       >
         <Drawer.Screen name="Parent" component={ParentStack} />

@@ -4,7 +4,7 @@ import { SyncIndicator } from '../components/features/sync/SyncIndicator';
 import { Screen, useIsWide, type ScreenProps } from '../components/layout';
 import { IconButton } from '../components/ui';
 import { useTranslation } from '../i18n';
-import { isSection } from './routes';
+import { isDrawerRoute } from './routes';
 
 /** A screen of the parent's stack: with the menu and sync status if the drawer opened it, and with Back otherwise. */
 export function ParentScreen({ actions, ...props }: Omit<ScreenProps, 'leading'>): ReactElement {
@@ -13,7 +13,7 @@ export function ParentScreen({ actions, ...props }: Omit<ScreenProps, 'leading'>
   const route = useRoute();
   const isWide = useIsWide();
 
-  if (!isSection(route.name) || route.params) {
+  if (!isDrawerRoute(route)) {
     const back = <IconButton icon="chevron-back" label={t('common.back')} onPress={() => navigation.goBack()} />;
     return <Screen {...props} leading={back} actions={actions} />;
   }

@@ -44,3 +44,8 @@ export type Section = keyof typeof SECTIONS;
 export function isSection(routeName: string): routeName is Section {
   return routeName in SECTIONS;
 }
+
+/** True if the drawer opened `route`. A section that another screen pushed has `params`. */
+export function isDrawerRoute(route: { name: string; params?: object }): boolean {
+  return isSection(route.name) && !route.params;
+}
