@@ -21,7 +21,8 @@ export const SketchCover = memo(function SketchCover({ sceneId, seed, painted }:
     <View className="absolute -inset-[0.5px]">
       <Svg width="100%" height="100%" viewBox={`0 0 ${PAINTING_WIDTH} ${PAINTING_HEIGHT}`} preserveAspectRatio="none">
         <Defs>
-          <ClipPath id={clipId}>
+          {/* Android caches a ClipPath's shape and ignores a new `d`, so `key` remounts it. */}
+          <ClipPath key={unpainted} id={clipId}>
             <Path d={unpainted} />
           </ClipPath>
         </Defs>
