@@ -64,7 +64,7 @@ function Panel({ title, onClose, footer, scroll = true, children }: SheetProps):
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      keyboardVerticalOffset={-insets.bottom}
+      keyboardVerticalOffset={wide ? 0 : -insets.bottom}
       pointerEvents="box-none"
       style={{ flex: 1, paddingTop: insets.top }}
     >

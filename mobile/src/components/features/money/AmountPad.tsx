@@ -3,7 +3,7 @@ import { TextInput, View } from 'react-native';
 import { useMoney } from '../../../hooks/useMoney';
 import { useTranslation } from '../../../i18n';
 import { usePalette } from '../../../theme';
-import { Chip, FieldError, Keypad, Text } from '../../ui';
+import { Chip, FieldError, Keypad, Text, useAnnouncement } from '../../ui';
 
 const QUICK_AMOUNTS = [1, 2, 5, 10];
 /** Currencies without decimals have small units, so pocket money runs in hundreds. */
@@ -36,6 +36,7 @@ export function AmountPad({
   const palette = usePalette();
   const money = useMoney();
   const quickAmounts = money.decimals ? QUICK_AMOUNTS : QUICK_AMOUNTS_WHOLE;
+  useAnnouncement(value);
   return (
     <View className="gap-3">
       <View className="items-center">

@@ -12,15 +12,18 @@ const FRAMES = [
 
 /** Three framed paintings, as decoration. */
 export function PaintingFan(): ReactElement {
+  // Yoga applies an aspect ratio before a maximum width, so they are on separate views.
   return (
-    <View aria-hidden className="aspect-[12/5] w-full max-w-[440px] self-center">
-      {FRAMES.map(({ source, place }) => (
-        <View key={place} className={cn('absolute aspect-[4/3] rounded-2xl border border-line bg-white p-1', place)}>
-          <View className="flex-1 overflow-hidden rounded-input">
-            <Image accessibilityLabel="" source={source} style={StyleSheet.absoluteFill} />
+    <View aria-hidden className="w-full max-w-[440px] self-center">
+      <View className="aspect-[12/5] w-full">
+        {FRAMES.map(({ source, place }) => (
+          <View key={place} className={cn('absolute aspect-[4/3] rounded-2xl border border-line bg-white p-1', place)}>
+            <View className="flex-1 overflow-hidden rounded-input">
+              <Image accessibilityLabel="" source={source} style={StyleSheet.absoluteFill} />
+            </View>
           </View>
-        </View>
-      ))}
+        ))}
+      </View>
     </View>
   );
 }

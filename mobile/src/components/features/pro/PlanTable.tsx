@@ -72,10 +72,10 @@ export function PlanTable({ wanted }: { wanted?: ProFeature }): ReactElement {
         <Text role="heading" aria-level={2} variant="label" tone="soft" className="flex-1">
           {t('pro.table.heading')}
         </Text>
-        <Text variant="label" tone="soft" className="min-w-12 text-center">
+        <Text variant="label" tone="soft" maxFontSizeMultiplier={1.2} className="min-w-12 text-center">
           {t('pro.table.free')}
         </Text>
-        <Text variant="label" tone="gold" className="min-w-12 text-center">
+        <Text variant="label" tone="gold" maxFontSizeMultiplier={1.2} className="min-w-12 text-center">
           {t('pro.table.pro')}
         </Text>
       </View>
