@@ -7,6 +7,7 @@ import {
   JAR_KINDS,
   PRESET_STYLE_IDS,
   SCENE_IDS,
+  undoHandOver,
   type ChangeData,
   type ChangeKind,
   type Intent,
@@ -72,6 +73,13 @@ function makers(rows: AllRows, random: () => number, today: string): Makers {
       },
     ],
     'payday.mark': [3, () => handOver(pick([...rows.jars, ...rows.questlines])).data as ChangeData<'payday.mark'>],
+    'payday.undo': [
+      2,
+      () => {
+        const row = pick([...rows.jars, ...rows.questlines].filter(({ promisedMinor }) => promisedMinor > 0));
+        return undoHandOver({ ...row, owedMinor: 1 + upTo(row.promisedMinor - 1) }).data as ChangeData<'payday.undo'>;
+      },
+    ],
     'questline.create': [
       3,
       () => ({

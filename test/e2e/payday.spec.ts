@@ -33,6 +33,34 @@ test('one tap marks everything as handed over', async ({ account, openPhone }) =
   await expect.poll(() => getServerOwedAmounts(account)).toEqual({ save: 0, questline: 0 });
 });
 
+test('Undo in the toast makes the cash owed again', async ({ account, openPhone }) => {
+  await seedPayday(account);
+  const phone = await openPhone(account);
+  await phone.button('Mark all as handed over').click();
+  await phone.button('Undo').click();
+
+  await expect(phone.text('Payday: $7.00 to hand over')).toBeVisible();
+  await phone.expectSynced();
+  expect(await getServerOwedAmounts(account)).toEqual({ save: 200, questline: 500 });
+});
+
+test('Payday is visible on Home without scrolling', async ({ account, openPhone }) => {
+  await seedPayday(account);
+  const phone = await openPhone(account);
+  await expect(phone.button('Mark all as handed over')).toBeInViewport({ ratio: 1 });
+});
+
+test('five quick taps on one child do not pay the next row', async ({ account, openPhone }) => {
+  await seedPayday(account);
+  const phone = await openPhone(account);
+  await phone.button(/^Payday/).click();
+  await phone.button('Mark $2.00 as handed over to Ada').click({ clickCount: 5, delay: 20 });
+
+  await expect(phone.text('$2.00 handed over')).toBeVisible();
+  await phone.expectSynced();
+  expect(await getServerOwedAmounts(account)).toEqual({ save: 0, questline: 500 });
+});
+
 test('paying one child leaves the Questline owed', async ({ account, openPhone }) => {
   await seedPayday(account);
   const phone = await openPhone(account);

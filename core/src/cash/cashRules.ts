@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { fields } from '../changes/fields';
+import { refuse } from '../changes/refusal';
 import { rule } from '../changes/rule';
 import { jarOf, postEntry } from '../jars/entries';
 import type { Owing } from '../model/rows';
@@ -7,6 +8,22 @@ import { cashIn, jarHolding } from './owing';
 
 function owedAfterPayday({ owedMinor, promisedMinor }: Owing, upToMinor: number): number {
   return Math.min(owedMinor, Math.max(0, promisedMinor - upToMinor));
+}
+
+/** The row's `promisedMinor`, `owedMinor` and total when the payday was marked. */
+const markedPayday = z.strictObject({ upToMinor: fields.total, owedMinor: fields.amount, totalMinor: fields.total });
+
+/** Returns the row's `owedMinor` without `payday`. `totalMinor` is the row's current balance or savings. */
+function getOwedAfterUndo(row: Owing, totalMinor: number, payday: z.output<typeof markedPayday>): number {
+  if (payday.owedMinor > Math.min(payday.upToMinor, payday.totalMinor)) refuse('changeInvalid');
+  const clearedMinor = row.promisedMinor - row.owedMinor;
+  const isAlreadyUndone = clearedMinor < payday.upToMinor;
+  if (isAlreadyUndone) return row.owedMinor;
+
+  // After any other cash movement, the running totals no longer show how much the payday cleared.
+  const cashMinor = totalMinor - row.owedMinor;
+  if (clearedMinor > payday.upToMinor || cashMinor !== payday.totalMinor) refuse('cashMovedSincePayday');
+  return row.owedMinor + payday.owedMinor;
 }
 
 export const cashRules = {
@@ -24,6 +41,24 @@ export const cashRules = {
       }
       const jar = books.findUnlessDeleted('jars', data.jarId, 'childNotFound');
       if (jar) books.update('jars', jar, jarHolding(jar, jar.balanceMinor, owedAfterPayday(jar, data.upToMinor), at));
+    },
+  ),
+
+  /** Leaves `promisedMinor` unchanged, so that the same `upToMinor` marks the payday again. */
+  'payday.undo': rule(
+    z.union([markedPayday.extend({ jarId: fields.id }), markedPayday.extend({ questlineId: fields.id })]),
+    ({ books, at }, data) => {
+      if ('questlineId' in data) {
+        const questline = books.findUnlessDeleted('questlines', data.questlineId, 'questlineNotFound');
+        if (!questline) return;
+        books.update('questlines', questline, { owedMinor: getOwedAfterUndo(questline, questline.savedMinor, data) });
+        return;
+      }
+      const jar = books.findUnlessDeleted('jars', data.jarId, 'childNotFound');
+      if (!jar) return;
+      const owedMinor = getOwedAfterUndo(jar, jar.balanceMinor, data);
+      const { cashMovedAt } = jarHolding(jar, jar.balanceMinor, owedMinor, at);
+      books.update('jars', jar, { owedMinor, cashMovedAt });
     },
   ),
 

@@ -33,3 +33,15 @@ export function handOver(row: Jar | Questline): Intent {
     data: 'kind' in row ? { jarId: row.id, upToMinor } : { questlineId: row.id, upToMinor },
   };
 }
+
+/** Reverses `handOver(row)`. `row` holds the totals from before that change. */
+export function undoHandOver(row: Jar | Questline): Intent {
+  const payday = { upToMinor: row.promisedMinor, owedMinor: row.owedMinor };
+  return {
+    kind: 'payday.undo',
+    data:
+      'kind' in row
+        ? { ...payday, jarId: row.id, totalMinor: row.balanceMinor }
+        : { ...payday, questlineId: row.id, totalMinor: row.savedMinor },
+  };
+}

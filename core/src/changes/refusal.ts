@@ -47,6 +47,7 @@ export const REFUSAL_STATUS = {
   alreadyApproved: 409,
   alreadyRejected: 409,
   cannotUndo: 409,
+  cashMovedSincePayday: 409,
 } as const;
 
 export type RefusalCode = keyof typeof REFUSAL_STATUS;

@@ -1,4 +1,4 @@
-import { cashIn, handOver, paydayOf, type Intent } from '../..';
+import { cashIn, handOver, paydayOf, undoHandOver, type Intent } from '../..';
 import { TestFamily } from '../../../test/testFamily';
 
 let family: TestFamily;
@@ -53,6 +53,69 @@ describe('payday', () => {
     expect([family.jar('save').owedMinor, family.state.questlines[questlineId].owedMinor]).toEqual([50, 150]);
     await family.do('deposit.delete', { depositId });
     expect([family.jar('save').owedMinor, owed()]).toEqual([200, 200]);
+  });
+});
+
+describe('undoing a payday', () => {
+  async function markPayday() {
+    const jar = family.jar('save');
+    await carryOut(handOver(jar));
+    return undoHandOver(jar);
+  }
+
+  it('makes the cash owed again and keeps the balance', async () => {
+    await carryOut(await markPayday());
+    expect([owed(), family.balance('save')]).toEqual([200, 1200]);
+  });
+
+  it('takes effect once when it is sent twice', async () => {
+    const undo = await markPayday();
+    await carryOut(undo);
+    await carryOut(undo);
+    expect(owed()).toBe(200);
+  });
+
+  it('adds to what was earned since', async () => {
+    const undo = await markPayday();
+    await earn(300);
+    await carryOut(undo);
+    expect(owed()).toBe(500);
+  });
+
+  it("lets another device's mark of the same payday clear it", async () => {
+    const otherMark = handOver(family.jar('save'));
+    await carryOut(await markPayday());
+    await carryOut(otherMark);
+    expect(owed()).toBe(0);
+  });
+
+  it("makes a Questline's match owed again", async () => {
+    const questlineId = await family.goal(10000, { matchPercent: 50 });
+    await family.do('deposit.log', { questlineId, amountMinor: 1000, withMatch: true });
+    const questline = family.state.questlines[questlineId];
+    await carryOut(handOver(questline));
+    await carryOut(undoHandOver(questline));
+    expect(family.state.questlines[questlineId]).toEqual(questline);
+  });
+
+  it('is refused after cash was spent', async () => {
+    const undo = await markPayday();
+    await spend(1100);
+    await expect(carryOut(undo)).rejects.toThrow('cashMovedSincePayday');
+  });
+
+  it('is refused after a later payday', async () => {
+    const undo = await markPayday();
+    await earn(300);
+    await markPayday();
+    await spend(300);
+    await expect(carryOut(undo)).rejects.toThrow('cashMovedSincePayday');
+  });
+
+  it('is refused for more than the jar was promised', async () => {
+    const undo = undoHandOver({ ...family.jar('save'), owedMinor: 201 });
+    await markPayday();
+    await expect(carryOut(undo)).rejects.toThrow('changeInvalid');
   });
 });
 

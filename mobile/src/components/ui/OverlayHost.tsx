@@ -15,7 +15,7 @@ function Underneath({ children }: PropsWithChildren): ReactElement {
   );
 }
 
-function dismissAll(): void {
+export function dismissDialogAndToast(): void {
   answerQuestion(false);
   dismissToast();
 }
@@ -25,7 +25,7 @@ function dismissAll(): void {
  * presented as a native modal would cover them on iOS.
  */
 export function OverlayHost({ children }: PropsWithChildren): ReactElement {
-  useEffect(() => dismissAll, []);
+  useEffect(() => dismissDialogAndToast, []);
   return (
     <OverlayProvider>
       <Underneath>{children}</Underneath>

@@ -4,13 +4,12 @@ import { View } from 'react-native';
 import { useTables } from '../../../hooks/useTables';
 import { useToday } from '../../../hooks/useToday';
 import { i18n, useTranslation } from '../../../i18n';
-import { Icon, Text } from '../../ui';
+import { Icon, RepeatTapGuard, Text } from '../../ui';
 import { ApprovalQueue } from './ApprovalQueue';
 import { ChildCard, ChildCardList } from './ChildCardList';
 import { ChoreRow } from './ChoreRow';
 import { describeHoliday } from './describeHoliday';
 import { HolidayCard } from './HolidayCard';
-import { RepeatTapGuard } from './RepeatTapGuard';
 import { useChoreDecisions } from './useChoreDecisions';
 
 function describeProgress(child: Child, dueChores: ChoreOfDay[], today: Day): string {
@@ -63,7 +62,10 @@ export function TodayTab(): ReactElement {
   }
 
   return (
-    <RepeatTapGuard rowCount={Object.keys(tables.chores).length + Object.keys(tables.choreCompletions).length}>
+    <RepeatTapGuard
+      className="flex-1"
+      rowCount={Object.keys(tables.chores).length + Object.keys(tables.choreCompletions).length}
+    >
       <ChildCardList
         header={
           <>

@@ -1,10 +1,10 @@
 import { paydayOf, type Jar, type Questline } from '@paintjar/core';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { memo, useState, type ReactElement, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { useMoney } from '../../../hooks/useMoney';
 import { useTables } from '../../../hooks/useTables';
 import { useTranslation } from '../../../i18n';
-import { Avatar, Button, Card, Icon, IconButton, IconWell, ListRow, Text } from '../../ui';
+import { Avatar, Button, Card, Icon, IconButton, IconWell, ListRow, RepeatTapGuard, Text } from '../../ui';
 import { handOverCash } from './handOverCash';
 
 interface Payee {
@@ -42,7 +42,7 @@ function usePayday(): { total: string; payees: Payee[] } {
 }
 
 /** The cash that the parent still has to put into jars and goals. It opens to show each jar and to pay one at a time. */
-export function PaydayCard(): ReactElement | null {
+export const PaydayCard = memo(function PaydayCard(): ReactElement | null {
   const { t } = useTranslation();
   const { total, payees } = usePayday();
   const [isOpen, setIsOpen] = useState(false);
@@ -66,37 +66,39 @@ export function PaydayCard(): ReactElement | null {
         </View>
         <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} tone="soft" size={18} />
       </Pressable>
-      {isOpen && (
-        <View>
-          {payees.map(({ id, name, amount, detail, leading, rows }) => (
-            <ListRow
-              key={id}
-              plain
-              title={`${name} · ${amount}`}
-              detail={detail}
-              leading={leading}
-              className="border-t"
-              trailing={
-                <IconButton
-                  icon="checkmark"
-                  tint="success"
-                  label={t('kids.payday.handOverTo', { name, amount })}
-                  onPress={() => handOverCash(rows, amount)}
-                />
-              }
-            />
-          ))}
-        </View>
-      )}
-      <Button
-        variant="ghost"
-        size="sm"
-        tone="success"
-        icon="checkmark"
-        label={t('kids.payday.allHandedOver')}
-        onPress={() => handOverCash(everyRow, total)}
-        className="bg-success/10"
-      />
+      <RepeatTapGuard rowCount={payees.length} className="gap-3">
+        {isOpen && (
+          <View>
+            {payees.map(({ id, name, amount, detail, leading, rows }) => (
+              <ListRow
+                key={id}
+                plain
+                title={`${name} · ${amount}`}
+                detail={detail}
+                leading={leading}
+                className="border-t"
+                trailing={
+                  <IconButton
+                    icon="checkmark"
+                    tint="success"
+                    label={t('kids.payday.handOverTo', { name, amount })}
+                    onPress={() => handOverCash(rows, amount)}
+                  />
+                }
+              />
+            ))}
+          </View>
+        )}
+        <Button
+          variant="ghost"
+          size="sm"
+          tone="success"
+          icon="checkmark"
+          label={t('kids.payday.allHandedOver')}
+          onPress={() => handOverCash(everyRow, total)}
+          className="bg-success/10"
+        />
+      </RepeatTapGuard>
     </Card>
   );
-}
+});

@@ -1,12 +1,20 @@
-import { handOver, type Jar, type Questline } from '@paintjar/core';
+import { handOver, undoHandOver, type Jar, type Questline } from '@paintjar/core';
 import { i18n } from '../../../i18n';
 import { services } from '../../../services/appServices';
 import { submitOrWarn } from '../../../stores/submitOrWarn';
 import { toast } from '../../ui';
 
+async function undoPayday(rows: readonly (Jar | Questline)[]): Promise<void> {
+  const { ok } = await submitOrWarn(...rows.map(undoHandOver));
+  if (ok) toast({ message: i18n.t('common.undone') });
+}
+
 /** Marks what these jars and goals were owed, as the parent saw them, as handed over. */
 export async function handOverCash(rows: readonly (Jar | Questline)[], amount: string): Promise<void> {
   if (!(await submitOrWarn(...rows.map(handOver))).ok) return;
   services().device.haptics.success();
-  toast({ message: i18n.t('kids.payday.done', { amount }) });
+  toast({
+    message: i18n.t('kids.payday.done', { amount }),
+    action: { label: i18n.t('common.undo'), onPress: () => undoPayday(rows) },
+  });
 }

@@ -75,11 +75,17 @@ export function describeChange(change: Change, sources: NameSources): string {
     }
     case 'jar.count':
       return t('sync.changes.jar.count', { child, jar: getJarName(data.jar), amount: formatMinor(data.countedMinor) });
-    case 'payday.mark': {
-      if (!('jarId' in data)) return t('sync.changes.payday.mark_goal', { goal });
+    case 'payday.mark':
+    case 'payday.undo': {
+      const amount = 'owedMinor' in data ? formatMinor(data.owedMinor) : undefined;
+      if (!('jarId' in data)) return t(`sync.changes.${kind}_goal`, { goal, amount });
       const jar = sources.tables.jars[data.jarId];
-      if (!jar) return t('sync.changes.payday.mark_gone');
-      return t('sync.changes.payday.mark', { child: getChildName(jar.childId, sources), jar: getJarName(jar.kind) });
+      if (!jar) return t(`sync.changes.${kind}_gone`, { amount });
+      return t(`sync.changes.${kind}`, {
+        child: getChildName(jar.childId, sources),
+        jar: getJarName(jar.kind),
+        amount,
+      });
     }
     case 'questline.create':
       return t('sync.changes.questline.create', { title: data.title, amount: formatMinor(data.targetMinor) });
