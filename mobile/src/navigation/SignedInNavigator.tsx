@@ -4,6 +4,7 @@ import { FamilySetupScreen } from '../../app/setup/FamilySetupScreen';
 import { useSettlePayments } from '../components/features/allowance/useSettlePayments';
 import { LevelUp } from '../components/features/score/LevelUp';
 import { usePaintingUploads } from '../components/features/studio/usePaintingUploads';
+import { dismissDialogAndToast } from '../components/ui';
 import { useEntitlementStore, watchEntitlement } from '../stores/entitlementStore';
 import { useFamilyStore } from '../stores/familyStore';
 import { useKidMode } from '../stores/kidModeStore';
@@ -22,6 +23,8 @@ export function SignedInNavigator({ userId }: { userId: string }): ReactElement 
   const isEntitlementLoaded = useEntitlementStore((cache) => cache.userId === userId);
   const isKidMode = useKidMode((state) => state.isEnabled);
   useEffect(() => watchEntitlement(userId), [userId]);
+  // Both are hosted at the app's root, where they would show family data and stay active over the sign-in screen.
+  useEffect(() => dismissDialogAndToast, []);
 
   if (phase === 'needsSetup') return <FamilySetupScreen />;
   if (phase !== 'ready' || !isEntitlementLoaded) return <OpeningScreen />;
