@@ -1,5 +1,5 @@
 import { useDrawerStatus, type DrawerContentComponentProps } from '@react-navigation/drawer';
-import { StackActions } from '@react-navigation/native';
+import { CommonActions } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -58,8 +58,11 @@ export function DrawerMenu({ state, navigation }: DrawerContentComponentProps): 
   function openSection(section: Section): void {
     navigation.closeDrawer();
     if (stack.at(-1) === section) return;
-    if (stack.length > 1) navigationRef.dispatch(StackActions.popToTop());
-    if (section !== 'Home') navigationRef.dispatch(StackActions.push(section));
+    // A single action, so that `useDiscardGuard` cancels or resumes the whole navigation.
+    navigationRef.dispatch(({ routes: [{ key, name }] }) => {
+      const homeRoute = { key, name };
+      return CommonActions.reset({ routes: section === 'Home' ? [homeRoute] : [homeRoute, { name: section }] });
+    });
   }
 
   return (

@@ -2,18 +2,20 @@ import { childrenOf } from '@paintjar/core';
 import type { ReactElement } from 'react';
 import { useTables } from '../../../hooks/useTables';
 import { useTranslation } from '../../../i18n';
+import { hasDirtyScreen } from '../../../navigation/useDiscardGuard';
 import { enterKidMode } from '../../../stores/kidModeStore';
-import { Button, dismissToast } from '../../ui';
+import { Button, confirmDiscard, dismissToast } from '../../ui';
 
 export function KidModeButton(): ReactElement | null {
   const { t } = useTranslation();
   const children = childrenOf(useTables('children'));
   if (children.length === 0) return null;
 
-  function handlePress(): Promise<void> {
+  async function handlePress(): Promise<void> {
+    if (hasDirtyScreen() && !(await confirmDiscard())) return;
     // A visible toast may have an Undo action, which a child must not reach.
     dismissToast();
-    return enterKidMode(children.length === 1 ? children[0].id : null);
+    await enterKidMode(children.length === 1 ? children[0].id : null);
   }
 
   return <Button variant="secondary" size="sm" icon="happy-outline" label={t('kidMode.enter')} onPress={handlePress} />;
