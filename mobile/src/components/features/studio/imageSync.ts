@@ -3,6 +3,7 @@ import { create } from 'zustand';
 import { startTimer } from '../../../stores/activeSync';
 import { useFamilyStore } from '../../../stores/familyStore';
 import { getImageFileName } from '../../../stores/imageCacheStore';
+import { syncNow } from '../../../stores/syncStore';
 import { ApiError } from '../../../sync/errors';
 import { Scheduler } from '../../../sync/scheduler';
 import { syncPaintingImage } from './syncPaintingImage';
@@ -16,9 +17,11 @@ export const useQuotaErrors = create<Partial<Record<string, { code: string; retr
 /** Returns false if the attempt should be retried with backoff. */
 async function attemptImageSync(painting: Painting, signal: AbortSignal): Promise<boolean> {
   const fileName = getImageFileName(painting);
-  if (Date.now() < (useQuotaErrors.getState()[fileName]?.retryAtMs ?? 0)) return true;
+  const quotaError = useQuotaErrors.getState()[fileName];
+  if (quotaError && Date.now() < quotaError.retryAtMs) return true;
   try {
     await syncPaintingImage(painting, signal);
+    if (quotaError) useQuotaErrors.setState({ [fileName]: undefined });
     return true;
   } catch (error) {
     if (!(error instanceof ApiError)) console.error(error);
@@ -31,6 +34,10 @@ async function attemptImageSync(painting: Painting, signal: AbortSignal): Promis
 
 function getPaintings(): Readonly<Record<string, Painting>> {
   return useFamilyStore.getState().state.paintings;
+}
+
+function clearQuotaErrors(): void {
+  useQuotaErrors.setState({}, true);
 }
 
 async function syncAllImages(signal: AbortSignal): Promise<boolean> {
@@ -53,7 +60,12 @@ export function startImageSync(): () => void {
   const controller = new AbortController();
   const scheduler = new Scheduler({ random: Math.random, startTimer }, () => syncAllImages(controller.signal));
   const unsubscribe = useFamilyStore.subscribe(({ state }, { state: previousState }) => {
-    if (state.paintings !== previousState.paintings) scheduler.requestSoon();
+    if (state.paintings === previousState.paintings) return;
+    scheduler.requestSoon();
+    const hasQuotaError = Object.values(useQuotaErrors.getState()).some(Boolean);
+    const wasPaintingDeleted = Object.keys(previousState.paintings).some((id) => !(id in state.paintings));
+    // A deletion frees storage once the server has it, so refused images need not wait for `retryAtMs`.
+    if (hasQuotaError && wasPaintingDeleted) void syncNow().then(clearQuotaErrors);
   });
   void scheduler.start();
 
@@ -61,6 +73,6 @@ export function startImageSync(): () => void {
     unsubscribe();
     scheduler.stop();
     controller.abort();
-    useQuotaErrors.setState({}, true);
+    clearQuotaErrors();
   };
 }
