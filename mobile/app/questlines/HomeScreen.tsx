@@ -1,4 +1,4 @@
-import { questlinesOf } from '@paintjar/core';
+import { questlinesOf, type Questline } from '@paintjar/core';
 import { useRef, useState, type ReactElement } from 'react';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { PaymentsNotice } from '../../src/components/features/allowance/PaymentsNotice';
@@ -11,9 +11,11 @@ import { GoalInvitation } from '../../src/components/features/home/GoalInvitatio
 import { OtherQuestlines } from '../../src/components/features/home/OtherQuestlines';
 import { QuestlinePicker } from '../../src/components/features/home/QuestlinePicker';
 import { QuickActions } from '../../src/components/features/home/QuickActions';
+import { PaydayCard } from '../../src/components/features/payday/PaydayCard';
 import { PinResetNotice } from '../../src/components/features/pin/PinResetNotice';
 import { GoalCelebration } from '../../src/components/features/questlines/GoalCelebration';
 import { useGoalCompletion } from '../../src/components/features/questlines/useGoalCompletion';
+import { StorageFullNotice } from '../../src/components/features/studio/StorageFullNotice';
 import { SyncNotices } from '../../src/components/features/sync/SyncNotices';
 import { Button } from '../../src/components/ui';
 import { useFamily } from '../../src/hooks/useFamily';
@@ -28,24 +30,24 @@ export function HomeScreen({ navigation }: RouteProps<'Home'>): ReactElement {
   const tables = useTables('questlines');
   const completion = useGoalCompletion(() => navigation.isFocused());
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
-  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const [selected, setSelected] = useState<Questline | null>(null);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   const active = questlinesOf(tables, 'active');
-  const featured = active.find(({ id }) => id === selectedId) ?? active.at(0);
-  // An open sheet stays on its Questline even if another device completes or archives it.
-  const sheetQuestline = isSheetOpen && selectedId ? tables.questlines[selectedId] : undefined;
+  const featured = active.find(({ id }) => id === selected?.id) ?? active.at(0);
+  // An open sheet stays on its Questline even if another device completes, archives or deletes it.
+  const sheetQuestline = isSheetOpen && selected ? (tables.questlines[selected.id] ?? selected) : undefined;
 
-  function openLogCash(questlineId: string): void {
+  function openLogCash(questline: Questline): void {
     // The painting must be in view when the sheet closes and the new paint appears.
     scrollRef.current?.scrollTo({ y: 0 });
-    setSelectedId(questlineId);
+    setSelected(questline);
     setIsSheetOpen(true);
   }
 
   const newQuestlineAction = { label: t('questlines.new'), onPress: () => navigation.navigate('QuestlineForm') };
   const footer = featured ? (
-    <LogCashButton isSheetOpen={isSheetOpen} onPress={() => openLogCash(featured.id)} />
+    <LogCashButton isSheetOpen={isSheetOpen} onPress={() => openLogCash(featured)} />
   ) : (
     <Button icon="add" {...newQuestlineAction} />
   );
@@ -53,6 +55,7 @@ export function HomeScreen({ navigation }: RouteProps<'Home'>): ReactElement {
   return (
     <ParentScreen title={family.name} footer={footer} scrollRef={scrollRef}>
       <SyncNotices />
+      <StorageFullNotice />
       <PinResetNotice />
       {featured ? (
         <FeaturedQuestline questline={featured} />
@@ -60,6 +63,7 @@ export function HomeScreen({ navigation }: RouteProps<'Home'>): ReactElement {
         <GoalInvitation isFirstGoal={Object.keys(tables.questlines).length === 0} />
       )}
       <ApprovalAlert />
+      <PaydayCard />
       <PaymentsNotice />
       <OtherQuestlines questlines={active.filter((questline) => questline !== featured)} />
       <QuickActions newQuestlineAction={featured && newQuestlineAction} />
@@ -67,11 +71,7 @@ export function HomeScreen({ navigation }: RouteProps<'Home'>): ReactElement {
       {sheetQuestline && (
         <LogCashSheet
           questline={sheetQuestline}
-          header={
-            active.length > 1 && (
-              <QuestlinePicker questlines={active} value={sheetQuestline.id} onChange={setSelectedId} />
-            )
-          }
+          header={<QuestlinePicker questlines={active} value={sheetQuestline.id} onChange={setSelected} />}
           onClose={() => setIsSheetOpen(false)}
         />
       )}
