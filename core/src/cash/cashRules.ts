@@ -81,10 +81,7 @@ export const cashRules = {
       if (differenceMinor === 0) return;
 
       books.update('jars', jar, { lastCountId: id });
-      postEntry(books, { id, childId, at }, (entry) => {
-        if (differenceMinor > 0) entry.credit(kind, differenceMinor, 'correction');
-        else entry.debit(kind, -differenceMinor, 'correction');
-      });
+      postEntry(books, { id, childId, at }, (entry) => entry.correctBalance(kind, differenceMinor));
     },
   ),
 };

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { Day, Instant } from '../calendar/days';
 import { dayOf } from '../calendar/zones';
+import { offsetLateCashMovements } from '../cash/lateCashMovements';
 import { isDerivedId } from '../model/ids';
 import type { Family } from '../model/rows';
 import { currencyDecimals } from '../money/currency';
@@ -40,6 +41,23 @@ function checkAmounts(data: object, typedIn: string | null | undefined, { curren
   }
 }
 
+class ChangeContext implements RuleContext {
+  constructor(
+    readonly books: Books,
+    readonly id: string,
+    readonly at: Instant,
+    readonly userId: string,
+  ) {}
+
+  get family(): Family {
+    return this.books.working('families')[0] ?? refuse('familyNotFound');
+  }
+
+  get today(): Day {
+    return dayOf(this.at, this.family.timeZone);
+  }
+}
+
 export interface Sender {
   userId: string;
   now: Instant;
@@ -54,18 +72,10 @@ export function applyChange(books: Books, change: unknown, { userId, now }: Send
 
   const stampedMs = Date.parse(stamped);
   const at = stampedMs >= EARLIEST_MS && stampedMs <= Date.parse(now) ? new Date(stampedMs).toISOString() : now;
-  const context: RuleContext = {
-    books,
-    id,
-    at,
-    userId,
-    get family(): Family {
-      return books.working('families')[0] ?? refuse('familyNotFound');
-    },
-    get today(): Day {
-      return dayOf(at, this.family.timeZone);
-    },
-  };
+  const context = new ChangeContext(books, id, at, userId);
   if (kind !== 'family.create') checkAmounts(data, currency, context.family);
+  const jarsBeforeChange = books.working('jars');
   rule.apply(context, data);
+  // These two kinds change a jar's cash total although no cash moves: by a correction, and by a currency rescale.
+  if (kind !== 'jar.count' && kind !== 'family.edit') offsetLateCashMovements(context, jarsBeforeChange);
 }

@@ -50,6 +50,11 @@ class Entry {
     this.credit(to, amountMinor, 'move', this.debit(from, amountMinor, 'move', owedFirstMinor, to), from);
   }
 
+  correctBalance(jar: JarKind, differenceMinor: number): void {
+    if (differenceMinor > 0) this.credit(jar, differenceMinor, 'correction');
+    else this.debit(jar, -differenceMinor, 'correction');
+  }
+
   private write(jar: Jar, step: Step): void {
     const balanceMinor = jar.balanceMinor + step.amountMinor;
     this.books.put('jars', jarHolding(jar, balanceMinor, jar.owedMinor + step.owedMinor, this.head.at));
