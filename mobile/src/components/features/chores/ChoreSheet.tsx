@@ -21,12 +21,12 @@ import {
   WeekdayPicker,
 } from '../../ui';
 import { ChildChips } from '../kids/ChildChips';
+import { createChildIdsField } from '../kids/createChildIdsField';
 import { ChoreIconPicker } from './ChoreIconPicker';
 import { buildCreateIntent, buildEditIntent } from './choreIntents';
 
 const baseSchema = z.object({
   title: fields.title,
-  childIds: z.array(fields.id).min(1),
   repeat: z.enum(CHORE_REPEATS),
   weekdays: z.array(fields.weekday),
   icon: fields.key,
@@ -44,7 +44,7 @@ export function ChoreSheet({ chore, onClose }: ChoreSheetProps): ReactElement {
   const tables = useTables('children', 'choreCompletions');
   const children = childrenOf(tables);
   const defaultChildIds = children.length === 1 ? [children[0].id] : [];
-  const schema = baseSchema.extend({ rewardMinor: money.field() });
+  const schema = baseSchema.extend({ childIds: createChildIdsField(children), rewardMinor: money.field() });
   const { control, formState, handleSubmit, setFocus } = useSchemaForm(schema, {
     title: chore?.title ?? '',
     childIds: chore ? [chore.childId] : defaultChildIds,
@@ -57,10 +57,14 @@ export function ChoreSheet({ chore, onClose }: ChoreSheetProps): ReactElement {
   const { value: repeat, onChange: setRepeat } = useController({ control, name: 'repeat' }).field;
   const { value: weekdays, onChange: setWeekdays } = useController({ control, name: 'weekdays' }).field;
   const { value: icon, onChange: setIcon } = useController({ control, name: 'icon' }).field;
+  const isRewardEdited = !!formState.dirtyFields.rewardMinor;
 
-  async function saveChore({ title, rewardMinor }: z.output<typeof schema>): Promise<void> {
+  async function saveChore(values: z.output<typeof schema>): Promise<void> {
+    const { title, rewardMinor } = values;
     const details = { title, rewardMinor, repeat, icon, weekdays: repeat === 'daily' ? weekdays : [] };
-    const intents = chore ? [buildEditIntent(chore, details)] : childIds.map((id) => buildCreateIntent(id, details));
+    const intents = chore
+      ? [buildEditIntent(chore, details, isRewardEdited)]
+      : values.childIds.map((id) => buildCreateIntent(id, details));
     const { ok } = await submitOrWarn(...intents);
     if (!ok) return;
     onClose();

@@ -11,18 +11,16 @@ import { submit } from '../../../stores/familyStore';
 import { Button, DateInput, Sheet, Text, toast } from '../../ui';
 import { canPayInterest } from '../allowance/settlePayments';
 import { ChildChips } from '../kids/ChildChips';
+import { createChildIdsField } from '../kids/createChildIdsField';
 
-const holidaySchema = z.object({
-  childIds: z.array(fields.id).min(1),
-  from: fields.day.nullable(),
-  until: fields.day.nullable(),
-});
+const datesSchema = z.object({ from: fields.day.nullable(), until: fields.day.nullable() });
 
 export function HolidaySheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
   const children = childrenOf(useTables('children'));
-  const { control, formState, handleSubmit, setError } = useSchemaForm(holidaySchema, {
+  const schema = datesSchema.extend({ childIds: createChildIdsField(children) });
+  const { control, formState, handleSubmit, setError } = useSchemaForm(schema, {
     childIds: children.map(({ id }) => id),
     from: today,
     until: null,
@@ -31,10 +29,10 @@ export function HolidaySheet({ onClose }: { onClose: () => void }): ReactElement
   const { value: from, onChange: setFrom } = useController({ control, name: 'from' }).field;
   const { value: until, onChange: setUntil } = useController({ control, name: 'until' }).field;
 
-  async function saveHoliday(): Promise<void> {
+  async function saveHoliday(values: z.output<typeof schema>): Promise<void> {
     const terms = { from, until, withInterest: canPayInterest() };
     const result = await submit(
-      ...childIds.map((childId) => ({ kind: 'pause.set' as const, data: { childId, ...terms } })),
+      ...values.childIds.map((childId) => ({ kind: 'pause.set' as const, data: { childId, ...terms } })),
     );
     if (result.ok) return onClose();
     const message = problemText(result.problem);

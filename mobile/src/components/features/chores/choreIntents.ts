@@ -7,10 +7,13 @@ export function buildCreateIntent(childId: string, details: ChoreDetails): Inten
   return { kind: 'chore.create', data: { childId, ...details } };
 }
 
-/** Sends only the fields that differ from `chore`, so that another device's edit of other fields is preserved. */
-export function buildEditIntent(chore: Chore, details: ChoreDetails): Intent {
-  const changedFields = Object.entries(details).filter(
-    ([field, value]) => !shallow(chore[field as keyof ChoreDetails], value),
+/**
+ * Sends only the fields that differ from `chore`, so that another device's edit of other fields is preserved.
+ * `isRewardEdited` decides for `rewardMinor`, because a currency change can make the two values incomparable.
+ */
+export function buildEditIntent(chore: Chore, details: ChoreDetails, isRewardEdited: boolean): Intent {
+  const changedFields = Object.entries(details).filter(([field, value]) =>
+    field === 'rewardMinor' ? isRewardEdited : !shallow(chore[field as keyof ChoreDetails], value),
   );
   return { kind: 'chore.edit', data: { choreId: chore.id, ...Object.fromEntries(changedFields) } };
 }

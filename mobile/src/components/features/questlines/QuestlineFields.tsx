@@ -10,6 +10,7 @@ import { ChildChips } from '../kids/ChildChips';
 import { ScenePicker } from '../painting/ScenePicker';
 import { StylePicker } from '../painting/StylePicker';
 import { MatchField } from './MatchField';
+import { useChild } from './useChild';
 import type { QuestlineForm } from './useQuestlineForm';
 
 interface QuestlineFieldsProps {
@@ -27,6 +28,7 @@ export function QuestlineFields({ form, questline }: QuestlineFieldsProps): Reac
   const { field: scene } = useController({ control, name: 'sceneId' });
   const { field: style } = useController({ control, name: 'styleId' });
   const { field: owner } = useController({ control, name: 'childId' });
+  const ownerChild = useChild(owner.value);
   const { field: match } = useController({ control, name: 'matchPercent' });
 
   return (
@@ -68,7 +70,7 @@ export function QuestlineFields({ form, questline }: QuestlineFieldsProps): Reac
             label={t('owner')}
             hint={t('ownerHint')}
             noneLabel={t('wholeFamily')}
-            value={owner.value}
+            value={ownerChild?.id ?? null}
             onChange={owner.onChange}
           />
         )}

@@ -55,7 +55,7 @@ export function useQuestlineForm(
 ): QuestlineForm {
   const money = useMoney();
   const today = useToday();
-  const { paintings } = useTables('paintings');
+  const { children, paintings } = useTables('children', 'paintings');
   const activeLimit = useProGate('activeQuestlines');
   const [questlineId] = useState(() => questline?.id ?? newId());
 
@@ -66,7 +66,8 @@ export function useQuestlineForm(
     sceneId: fields.sceneId.nullable(),
     styleId: fields.styleId,
     matchPercent: fields.percent,
-    childId: fields.id.nullable(),
+    // As in `child.remove`, a Questline whose owner was removed belongs to the family.
+    childId: fields.id.nullable().transform((childId) => (childId && childId in children ? childId : null)),
   });
   const { control, formState, handleSubmit, setFocus } = useSchemaForm(schema, {
     title: questline?.title ?? '',
