@@ -1,14 +1,14 @@
 import type { Child } from '@paintjar/core';
 import { useState, type ReactElement } from 'react';
-import { Pressable } from 'react-native';
-import { JarRow } from '../../src/components/features/jars/JarRow';
+import { Pressable, useWindowDimensions } from 'react-native';
 import { KidChores } from '../../src/components/features/kidMode/KidChores';
+import { KidJars } from '../../src/components/features/kidMode/KidJars';
 import { KidPaintings } from '../../src/components/features/kidMode/KidPaintings';
 import { KidScreen } from '../../src/components/features/kidMode/KidScreen';
 import { LessonGrid } from '../../src/components/features/lessons/LessonGrid';
 import { suggestLessons, useCompletedLessonIds } from '../../src/components/features/lessons/useLessons';
 import { Columns } from '../../src/components/layout';
-import { Avatar, Button, Card, SectionHeader } from '../../src/components/ui';
+import { Avatar, Button, SectionHeader } from '../../src/components/ui';
 import type { LessonId } from '../../src/content/lessons';
 import { useBackHandler } from '../../src/hooks/useBackHandler';
 import { useToday } from '../../src/hooks/useToday';
@@ -26,6 +26,8 @@ export function KidHomeScreen({ child, onOpenLesson }: KidHomeScreenProps): Reac
   const { t } = useTranslation();
   const lessons = suggestLessons(child, useToday(), useCompletedLessonIds());
   const [isExpanded, setIsExpanded] = useState(false);
+  const { width, height } = useWindowDimensions();
+  const isPortrait = height > width;
   useBackHandler(() => selectChild(null));
 
   const profileButton = (
@@ -40,13 +42,11 @@ export function KidHomeScreen({ child, onOpenLesson }: KidHomeScreenProps): Reac
   );
   return (
     <KidScreen child={child} title={t('kidMode.greeting', { name: child.name })} leading={profileButton}>
+      {isPortrait && <KidPaintings child={child} />}
       <Columns>
         <>
-          <KidPaintings child={child} />
-          <SectionHeader title={t('kidMode.jars')} />
-          <Card>
-            <JarRow childId={child.id} size={96} />
-          </Card>
+          {!isPortrait && <KidPaintings child={child} />}
+          <KidJars childId={child.id} />
         </>
         <>
           <SectionHeader title={t('kidMode.chores.title')} />

@@ -11,7 +11,7 @@ export function ProfilePickerScreen({ profiles }: { profiles: Child[] }): ReactE
   const { t } = useTranslation();
   if (profiles.length === 0) {
     return (
-      <KidScreen narrow>
+      <KidScreen>
         <EmptyState
           picture={<EmptyArt subject="kids" size={160} />}
           title={t('kidMode.noChildren.title')}
@@ -21,7 +21,7 @@ export function ProfilePickerScreen({ profiles }: { profiles: Child[] }): ReactE
     );
   }
   return (
-    <KidScreen narrow className="justify-center gap-6 pb-16">
+    <KidScreen className="justify-center gap-6 pb-16">
       <Text role="heading" variant="amount" className="text-center">
         {t('kidMode.chooseProfile')}
       </Text>

@@ -22,6 +22,16 @@ it('reads a chore and its reward aloud', async () => {
   );
 });
 
+it('reads the jar balances aloud', async () => {
+  await openKidHome('Zoë');
+  await pressButton('Read aloud: My jars');
+  const [spokenText] = jest.mocked(Speech.speak).mock.calls[0];
+  for (const jar of ['Save', 'Spend', 'Share']) {
+    const spokenAmount = new RegExp(`(\\S+) in your ${jar} jar`).exec(spokenText)?.[1];
+    expect(screen.getByLabelText(`${jar} jar, ${spokenAmount}`)).toBeOnTheScreen();
+  }
+});
+
 it('reads a lesson step aloud', async () => {
   await openKidHome('Zoë');
   await pressButton('More lessons');
