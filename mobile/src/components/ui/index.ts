@@ -1,4 +1,5 @@
 export { cn } from '@gluestack-ui/utils/nativewind-utils';
+export { ActionTile } from './ActionTile';
 export { Avatar, CountBadge, ProBadge } from './Badges';
 export { Button, IconButton, type ButtonProps } from './Button';
 export { Card } from './Card';
@@ -29,7 +30,6 @@ export { EmptyState, ErrorState, LoadingState } from './States';
 export { Stepper } from './Stepper';
 export { Text, type TextProps, type TextVariant } from './Text';
 export { FormTextField, TextField, type TextFieldProps } from './TextField';
-export { ActionTile, StatTile } from './Tiles';
 export { tints } from './tints';
 export { dismissToast, toast, type ToastOptions } from './toastStore';
 export { useAnnouncement } from './useAnnouncement';

@@ -12,13 +12,6 @@ export function drawWideEye(stage: Stage, x: number, y: number, radius: number, 
   eye(stage, x + gaze * radius * 0.22, y + radius * 0.04, radius * 0.7);
 }
 
-/** Draws a closed eye as an upward arc. */
-export function drawHappyEye(stage: Stage, x: number, y: number, radius: number): void {
-  const width = Math.min(6, radius * 0.45);
-  const path = `M${x - radius} ${y} Q${x} ${y - radius * 1.4} ${x + radius} ${y}`;
-  stage.line(path, [width * 0.6, width, width * 0.6], 'ink');
-}
-
 export function drawCheek(stage: Stage, x: number, y: number, radius: number): void {
   stage.oval(x, y, radius, radius * 0.7, 'pink', { veil: 0.85, wet: true });
 }
