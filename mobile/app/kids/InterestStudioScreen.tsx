@@ -5,7 +5,6 @@ import { formatRate } from '../../src/components/features/interest/formatRate';
 import { InterestPausedNotice } from '../../src/components/features/interest/InterestPausedNotice';
 import { ProjectionCard } from '../../src/components/features/interest/ProjectionCard';
 import { RateCard } from '../../src/components/features/interest/RateCard';
-import { Columns } from '../../src/components/layout';
 import { Button, ProBadge, toast } from '../../src/components/ui';
 import { useProGate } from '../../src/hooks/useProGate';
 import { useTables } from '../../src/hooks/useTables';
@@ -44,15 +43,14 @@ function InterestStudio({ child }: { child: Child }): ReactElement {
 
   return (
     <ParentScreen
+      narrow
       title={t('kids.interest.title')}
       actions={<ProBadge />}
       footer={<Button label={t('kids.interest.submit')} disabled={!isDirty} onPress={saveRate} />}
     >
       <InterestPausedNotice child={child} />
-      <Columns>
-        <RateCard childName={child.name} balanceMinor={balanceMinor} rateBp={rateBp} onChange={setDraftRateBp} />
-        <ProjectionCard balanceMinor={balanceMinor} rateBp={rateBp} nextPaymentDay={nextInterestOn(setting, today)} />
-      </Columns>
+      <RateCard childName={child.name} balanceMinor={balanceMinor} rateBp={rateBp} onChange={setDraftRateBp} />
+      <ProjectionCard balanceMinor={balanceMinor} rateBp={rateBp} nextPaymentDay={nextInterestOn(setting, today)} />
     </ParentScreen>
   );
 }

@@ -12,6 +12,7 @@ export function RemovedChildScreen(): ReactElement {
     <ParentScreen>
       <EmptyState
         icon="person-remove-outline"
+        tone="soft"
         title={t('kids.gone.title')}
         hint={t('kids.gone.hint')}
         action={{ label: t('kids.gone.back'), onPress: () => navigation.goBack() }}

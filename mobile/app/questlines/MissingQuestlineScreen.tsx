@@ -15,7 +15,7 @@ export function MissingQuestlineScreen(): ReactElement {
         tone="soft"
         title={t('questlines.detail.missingTitle')}
         hint={t('questlines.detail.missingHint')}
-        action={{ label: t('common.close'), onPress: () => navigation.goBack() }}
+        action={{ label: t('questlines.detail.missingAction'), onPress: () => navigation.goBack() }}
       />
     </ParentScreen>
   );
