@@ -25,3 +25,21 @@ export async function createOverdraftConflict(phone: Phone, account: Account, ch
   await phone.button('Review').click();
   await expect(phone.button('Discard')).toBeVisible();
 }
+
+/** Creates and approves a chore offline while another device removes its child, then opens Needs attention. */
+export async function createRemovedChildConflict(phone: Phone, account: Account, childId: string) {
+  await phone.goTo('Chores');
+  await phone.setAirplaneMode(true);
+  await phone.button('New chore').click();
+  await phone.field('Title').fill('Dishes');
+  await phone.field('Reward (USD)').fill('2');
+  await phone.button('Add chore').click();
+  await phone.button('Tick and approve Dishes for Ada').click();
+  await expect(phone.text('Done and paid')).toBeVisible();
+  await account.seed((seed) => seed.add('child.remove', { childId }));
+
+  await phone.setAirplaneMode(false);
+  await phone.goTo('Home');
+  await phone.button('Review').click();
+  await expect(phone.button('Discard')).toBeVisible();
+}

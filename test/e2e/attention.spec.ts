@@ -1,6 +1,6 @@
 import { expect, test as base, type Phone } from '../browser/fixtures';
 import { pressDialogButton } from '../browser/settingsActions';
-import { createOverdraftConflict, seedSpendJar } from '../browser/syncConflicts';
+import { createOverdraftConflict, createRemovedChildConflict, seedSpendJar } from '../browser/syncConflicts';
 
 const REFUSED_CHANGE = "Spend $7.00 from Ada's Spend jar";
 
@@ -44,4 +44,11 @@ test('sign-out counts a refused change as unsynced', async ({ phone }) => {
   await phone.goTo('Settings');
   await phone.button(/^Sign out/).click();
   await expect(phone.text("1 change hasn't been synced")).toBeVisible();
+});
+
+test('a change that depends on a refused one is listed under it', async ({ account, childId, openPhone }) => {
+  const phone = await openPhone(account);
+  await createRemovedChildConflict(phone, account, childId);
+  await expect(phone.text('1 later change depends on it')).toBeVisible();
+  await expect(phone.text("Mark a removed child's chore “Dishes” as done, for $2.00")).toBeVisible();
 });

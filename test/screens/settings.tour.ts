@@ -1,7 +1,7 @@
 import { demoHistory } from '../../dev/backend/demo/demoHistory';
 import { expect, test } from '../browser/fixtures';
 import { pressDialogButton, renameFamily } from '../browser/settingsActions';
-import { createOverdraftConflict, seedSpendJar } from '../browser/syncConflicts';
+import { createOverdraftConflict, createRemovedChildConflict, seedSpendJar } from '../browser/syncConflicts';
 import { shoot } from './shoot';
 
 test('Settings', async ({ account, openPhone }) => {
@@ -58,4 +58,11 @@ test('sync states', async ({ account, openPhone }) => {
   await phone.button('Back').click();
   await phone.button(/^Sign out/).click();
   await shoot(phone.page, 'settings-sign-out-unsynced');
+});
+
+test('a refused change with a dependant', async ({ account, openPhone }) => {
+  const childId = await seedSpendJar(account);
+  const phone = await openPhone(account);
+  await createRemovedChildConflict(phone, account, childId);
+  await shoot(phone.page, 'sync-attention-dependants');
 });

@@ -21,6 +21,7 @@ const DATA_FOR_EVERY_KIND = {
   to: 'share',
   amountMinor: 100,
   countedMinor: 100,
+  owedMinor: 100,
   targetMinor: 100,
   rewardMinor: 100,
   weekday: 1,
