@@ -40,6 +40,7 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
   ],
 
   appUrl: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads fixture dependencies from this pattern.
     async ({}, provide) => {
       if (process.env.APP_URL) return provide(process.env.APP_URL);
       const appServer = await startAppServer();
