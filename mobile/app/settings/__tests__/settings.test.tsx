@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { cancelScheduledNotificationAsync } from 'expo-notifications';
 import { shareAsync } from 'expo-sharing';
@@ -10,6 +10,7 @@ jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 async function exportCsv() {
   await pressButton(/Export a spreadsheet/);
+  await waitFor(() => expect(shareAsync).toHaveBeenCalled());
   return new File(jest.mocked(shareAsync).mock.calls[0][0]);
 }
 

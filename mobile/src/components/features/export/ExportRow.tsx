@@ -1,11 +1,12 @@
-import { dayOf } from '@paintjar/core';
+import { dayOf, TABLE_NAMES } from '@paintjar/core';
 import type { ReactElement } from 'react';
+import { useFamily } from '../../../hooks/useFamily';
 import { deviceLocale, useTranslation } from '../../../i18n';
 import { services } from '../../../services/appServices';
 import { now } from '../../../stores/familyStore';
 import { ListRow, useGuardedPress } from '../../ui';
 import { RowSpinner } from '../settings/RowSpinner';
-import { buildCsv } from './buildCsv';
+import { buildCsv, CSV_TABLES } from './buildCsv';
 import { buildJson } from './buildJson';
 import { readAllRows } from './readAllRows';
 
@@ -16,19 +17,23 @@ const FORMATS = {
 
 type ExportFormat = keyof typeof FORMATS;
 
-async function shareExport(format: ExportFormat): Promise<void> {
-  const rows = await readAllRows();
+async function shareExport(format: ExportFormat, timeZone: string): Promise<void> {
   const exportedAt = now();
+  const text =
+    format === 'csv'
+      ? await buildCsv(await readAllRows(CSV_TABLES), deviceLocale())
+      : buildJson(await readAllRows(TABLE_NAMES), exportedAt);
   await services().device.documents.share({
-    name: `paintjar-${dayOf(exportedAt, rows.families[0].timeZone)}.${format}`,
+    name: `paintjar-${dayOf(exportedAt, timeZone)}.${format}`,
     mimeType: FORMATS[format].mimeType,
-    text: format === 'csv' ? buildCsv(rows, deviceLocale()) : buildJson(rows, exportedAt),
+    text,
   });
 }
 
 export function ExportRow({ format }: { format: ExportFormat }): ReactElement {
   const { t } = useTranslation();
-  const { press, busy } = useGuardedPress(() => shareExport(format));
+  const { timeZone } = useFamily();
+  const { press, busy } = useGuardedPress(() => shareExport(format, timeZone));
   return (
     <ListRow
       icon={FORMATS[format].icon}

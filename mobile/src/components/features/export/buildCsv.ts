@@ -1,8 +1,15 @@
 import { Parser } from '@json2csv/plainjs';
 import { amountText, dayOf, separatorsOf, type Instant } from '@paintjar/core';
 import { i18n } from '../../../i18n';
+import { slices } from '../../../sync/slices';
 import type { FamilyRows } from './readAllRows';
 
+export const CSV_TABLES = ['families', 'children', 'jars', 'questlines', 'jarTransactions', 'deposits'] as const;
+
+type CsvRows = Pick<FamilyRows, (typeof CSV_TABLES)[number]>;
+
+const BATCH_SIZE = 1000;
+const LINE_BREAK = '\r\n';
 const COLUMNS = ['date', 'type', 'child', 'jar', 'questline', 'amount', 'currency', 'note'] as const;
 const FORMULA_PREFIX = /^\s*[=+\-@＝＋－＠]/;
 const NUMBER_OR_DATE = /^\d[\d\s.,:/%-]*$/;
@@ -25,7 +32,7 @@ function escapeUserText(text: string | null | undefined): string {
 }
 
 /** A deposit from a Save jar has two entries, one leaving the jar and one entering the Questline. */
-function listLedgerEntries(rows: FamilyRows): LedgerEntry[] {
+function listLedgerEntries(rows: CsvRows): LedgerEntry[] {
   const typeLabels = i18n.t('settings.export.types', { returnObjects: true });
   const childNames = new Map<string | null, string>(rows.children.map(({ id, name }) => [id, name]));
   const jarNames = new Map(rows.jars.map(({ id, kind }) => [id, i18n.t(`common.jars.${kind}`)]));
@@ -55,17 +62,23 @@ function listLedgerEntries(rows: FamilyRows): LedgerEntry[] {
 }
 
 /** Returns deposits and jar history, oldest first, with the separators that a spreadsheet expects in `locale`. */
-export function buildCsv(rows: FamilyRows, locale: string): string {
+export async function buildCsv(rows: CsvRows, locale: string): Promise<string> {
   const [{ currency, timeZone }] = rows.families;
-  const parser = new Parser({
+  const options = {
     fields: COLUMNS.map((column) => ({ value: column, label: i18n.t(`settings.export.columns.${column}`) })),
     delimiter: separatorsOf(locale).decimal === ',' ? ';' : ',',
-    eol: '\r\n',
-    // Excel decodes a CSV file as UTF-8 only if it starts with a byte order mark.
-    withBOM: true,
+    eol: LINE_BREAK,
     formatters: { number: (minor: number) => amountText(minor, currency, locale) },
-  });
-  return parser.parse(
-    listLedgerEntries(rows).map((entry) => ({ ...entry, currency, date: dayOf(entry.createdAt, timeZone) })),
-  );
+  };
+  // Excel decodes a CSV file as UTF-8 only if it starts with a byte order mark.
+  const chunks = [new Parser({ ...options, withBOM: true }).parse([])];
+  const rowParser = new Parser({ ...options, header: false });
+
+  for (const batch of slices(listLedgerEntries(rows), BATCH_SIZE)) {
+    // Yields to the event loop, so that a long history does not block rendering and taps.
+    await new Promise((resolve) => setTimeout(resolve));
+    const records = batch.map((entry) => ({ ...entry, currency, date: dayOf(entry.createdAt, timeZone) }));
+    chunks.push(rowParser.parse(records));
+  }
+  return chunks.join(LINE_BREAK);
 }
