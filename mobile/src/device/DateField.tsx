@@ -1,5 +1,7 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { format, parseISO } from 'date-fns';
+// Metro does not tree-shake, so the package index would load all of date-fns at launch.
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 import { useState, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { FieldButton } from '../components/ui/FieldButton';
