@@ -66,7 +66,9 @@ function QuestlineDetail({ questline }: { questline: Questline }): ReactElement 
         data={history.rows}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <DepositRow deposit={item} today={today} />}
-        ListHeaderComponent={<QuestlineOverview questline={questline} isAnimated={!completion} />}
+        ListHeaderComponent={
+          <QuestlineOverview questline={questline} isAnimated={!completion} isLoading={history.isLoading} />
+        }
         ListFooterComponent={<DepositListStatus history={history} />}
         onEndReached={history.loadMore}
         maintainVisibleContentPosition={{ disabled: true }}

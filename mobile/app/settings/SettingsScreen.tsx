@@ -9,7 +9,7 @@ import { SettingsSection } from '../../src/components/features/settings/Settings
 import { SignOutRow } from '../../src/components/features/settings/SignOutRow';
 import { ThemeCard } from '../../src/components/features/settings/ThemeCard';
 import { SyncStatusRow } from '../../src/components/features/sync/SyncStatusRow';
-import { Columns } from '../../src/components/layout';
+import { Columns, Deferred } from '../../src/components/layout';
 import { ListRow, Text } from '../../src/components/ui';
 import { useTranslation } from '../../src/i18n';
 import { ParentScreen } from '../../src/navigation/ParentScreen';
@@ -27,7 +27,7 @@ export function SettingsScreen({ navigation }: RouteProps<'Settings'>): ReactEle
           <FamilySection />
           <ChildrenSection />
         </>
-        <>
+        <Deferred>
           <SettingsSection title={t('settings.sections.device')}>
             <ThemeCard />
             <ReminderCard />
@@ -53,7 +53,7 @@ export function SettingsScreen({ navigation }: RouteProps<'Settings'>): ReactEle
             <SignOutRow />
             <DeleteAccountRow />
           </SettingsSection>
-        </>
+        </Deferred>
       </Columns>
       <Text variant="caption" tone="soft" className="max-w-80 self-center text-center">
         {t('settings.disclaimer')}

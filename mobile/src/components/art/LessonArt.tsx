@@ -2,6 +2,7 @@ import { memo, type ComponentType, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Svg } from 'react-native-svg';
 import type { LessonId } from '../../content/lessons';
+import { Deferred } from '../layout/Deferred';
 import {
   MeetTheCoins,
   NeedsAndWants,
@@ -73,7 +74,9 @@ export const LessonArt = memo(function LessonArt({ lessonId, width, height }: Le
   return (
     <View aria-hidden style={{ width: width ?? (height ? height * 1.5 : '100%'), height, aspectRatio }}>
       <Svg width="100%" height="100%" viewBox="0 0 150 100" preserveAspectRatio="xMidYMid slice">
-        <Scene />
+        <Deferred>
+          <Scene />
+        </Deferred>
       </Svg>
     </View>
   );

@@ -4,6 +4,7 @@ import { Pressable, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { services } from '../../services/appServices';
+import { Deferred } from '../layout/Deferred';
 import { Notice } from './Notice';
 import { dismissToast, useToast, type ToastOptions } from './toastStore';
 
@@ -64,8 +65,10 @@ export function ToastHost(): ReactElement | null {
 
   if (!shown) return null;
   return (
-    <OverlayContainer style={ABOVE_SHEETS}>
-      <Toast shown={shown} />
-    </OverlayContainer>
+    <Deferred>
+      <OverlayContainer style={ABOVE_SHEETS}>
+        <Toast shown={shown} />
+      </OverlayContainer>
+    </Deferred>
   );
 }

@@ -52,6 +52,7 @@ export function KidPaintings({ child }: { child: Child }): ReactElement {
           horizontal
           data={questlines}
           initialNumToRender={5}
+          windowSize={3}
           showsHorizontalScrollIndicator={false}
           className="grow-0"
           contentContainerClassName="gap-2"

@@ -69,12 +69,15 @@ interface QuestlineOverviewProps {
   questline: Questline;
   /** False while the celebration animates the same deposit above this screen. */
   isAnimated: boolean;
+  /** True until the deposits are read. Only the painting renders meanwhile, which keeps the first frame fast. */
+  isLoading: boolean;
 }
 
 /** Everything above the deposit list of Questline Detail. */
 export const QuestlineOverview = memo(function QuestlineOverview({
   questline,
   isAnimated,
+  isLoading,
 }: QuestlineOverviewProps): ReactElement {
   const { t } = useTranslation();
   // After a deposit, the new paint renders before the sections below it.
@@ -86,7 +89,7 @@ export const QuestlineOverview = memo(function QuestlineOverview({
         <Notice tone="soft" icon="archive" message={t('questlines.detail.archived')} />
       )}
       <PaintingCard questline={questline} isAnimated={isAnimated} />
-      <DetailSections questline={deferredQuestline} />
+      {!isLoading && <DetailSections questline={deferredQuestline} />}
     </View>
   );
 });
