@@ -1,6 +1,6 @@
 import type { Child } from '@paintjar/core';
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { AllowanceRow } from '../../src/components/features/allowance/AllowanceRow';
 import { InterestPausedNotice } from '../../src/components/features/interest/InterestPausedNotice';
@@ -34,16 +34,20 @@ function ChildDetail({ child }: { child: Child }): ReactElement {
   const [isCountOpen, setIsCountOpen] = useState(false);
   const [isSplitOpen, setIsSplitOpen] = useState(false);
 
-  const overview = (
-    <View className="gap-3">
-      <BalanceCard childId={child.id} onCount={() => setIsCountOpen(true)} />
-      <View className="gap-2">
-        <AllowanceRow childId={child.id} />
-        <SplitRow child={child} onPress={() => setIsSplitOpen(true)} />
-        <InterestRow childId={child.id} />
-        <InterestPausedNotice child={child} />
+  // Memoised, so that opening or closing a sheet does not render the history list.
+  const overview = useMemo(
+    () => (
+      <View className="gap-3">
+        <BalanceCard childId={child.id} onCount={() => setIsCountOpen(true)} />
+        <View className="gap-2">
+          <AllowanceRow childId={child.id} />
+          <SplitRow child={child} onPress={() => setIsSplitOpen(true)} />
+          <InterestRow childId={child.id} />
+          <InterestPausedNotice child={child} />
+        </View>
       </View>
-    </View>
+    ),
+    [child],
   );
 
   return (

@@ -1,15 +1,13 @@
-import { questlinesOf, type Questline } from '@paintjar/core';
+import { questlinesOf } from '@paintjar/core';
 import { useRef, useState, type ReactElement } from 'react';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { PaymentsNotice } from '../../src/components/features/allowance/PaymentsNotice';
 import { ApprovalAlert } from '../../src/components/features/chores/ApprovalAlert';
-import { LogCashButton } from '../../src/components/features/deposits/LogCashButton';
-import { LogCashSheet } from '../../src/components/features/deposits/LogCashSheet';
 import { FamilyOverview } from '../../src/components/features/home/FamilyOverview';
 import { FeaturedQuestline } from '../../src/components/features/home/FeaturedQuestline';
 import { GoalInvitation } from '../../src/components/features/home/GoalInvitation';
+import { HomeFooter } from '../../src/components/features/home/HomeFooter';
 import { OtherQuestlines } from '../../src/components/features/home/OtherQuestlines';
-import { QuestlinePicker } from '../../src/components/features/home/QuestlinePicker';
 import { QuickActions } from '../../src/components/features/home/QuickActions';
 import { PaydayCard } from '../../src/components/features/payday/PaydayCard';
 import { PinResetNotice } from '../../src/components/features/pin/PinResetNotice';
@@ -17,9 +15,8 @@ import { GoalCelebration } from '../../src/components/features/questlines/GoalCe
 import { useGoalCompletion } from '../../src/components/features/questlines/useGoalCompletion';
 import { StorageFullNotice } from '../../src/components/features/studio/StorageFullNotice';
 import { SyncNotices } from '../../src/components/features/sync/SyncNotices';
-import { Button } from '../../src/components/ui';
 import { useFamily } from '../../src/hooks/useFamily';
-import { useTables } from '../../src/hooks/useTables';
+import { useFamilySelector } from '../../src/hooks/useTables';
 import { useTranslation } from '../../src/i18n';
 import { ParentScreen } from '../../src/navigation/ParentScreen';
 import type { RouteProps } from '../../src/navigation/routes';
@@ -27,29 +24,25 @@ import type { RouteProps } from '../../src/navigation/routes';
 export function HomeScreen({ navigation }: RouteProps<'Home'>): ReactElement {
   const { t } = useTranslation();
   const family = useFamily();
-  const tables = useTables('questlines');
   const completion = useGoalCompletion(() => navigation.isFocused());
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
-  const [selected, setSelected] = useState<Questline | null>(null);
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [selectedId, setSelectedId] = useState<string | null>(null);
 
-  const active = questlinesOf(tables, 'active');
-  const featured = active.find(({ id }) => id === selected?.id) ?? active.at(0);
-  // An open sheet stays on its Questline even if another device completes, archives or deletes it.
-  const sheetQuestline = isSheetOpen && selected ? (tables.questlines[selected.id] ?? selected) : undefined;
+  // These selectors omit the featured row, so that a deposit does not render the whole screen.
+  const activeIds = useFamilySelector((state) => questlinesOf(state, 'active').map(({ id }) => id));
+  const featuredId = activeIds.find((id) => id === selectedId) ?? activeIds.at(0);
+  const others = useFamilySelector((state) => questlinesOf(state, 'active').filter(({ id }) => id !== featuredId));
+  const isFirstGoal = useFamilySelector(({ questlines }) => Object.keys(questlines).length === 0);
 
-  function openLogCash(questline: Questline): void {
+  function featureQuestline(questlineId: string): void {
     // The painting must be in view when the sheet closes and the new paint appears.
     scrollRef.current?.scrollTo({ y: 0 });
-    setSelected(questline);
-    setIsSheetOpen(true);
+    setSelectedId(questlineId);
   }
 
   const newQuestlineAction = { label: t('questlines.new'), onPress: () => navigation.navigate('QuestlineForm') };
-  const footer = featured ? (
-    <LogCashButton isSheetOpen={isSheetOpen} onPress={() => openLogCash(featured)} />
-  ) : (
-    <Button icon="add" {...newQuestlineAction} />
+  const footer = (
+    <HomeFooter featuredId={featuredId} newQuestlineAction={newQuestlineAction} onSelectQuestline={featureQuestline} />
   );
 
   return (
@@ -57,24 +50,13 @@ export function HomeScreen({ navigation }: RouteProps<'Home'>): ReactElement {
       <SyncNotices />
       <StorageFullNotice />
       <PinResetNotice />
-      {featured ? (
-        <FeaturedQuestline questline={featured} />
-      ) : (
-        <GoalInvitation isFirstGoal={Object.keys(tables.questlines).length === 0} />
-      )}
+      {featuredId ? <FeaturedQuestline questlineId={featuredId} /> : <GoalInvitation isFirstGoal={isFirstGoal} />}
       <ApprovalAlert />
       <PaydayCard />
       <PaymentsNotice />
-      <OtherQuestlines questlines={active.filter((questline) => questline !== featured)} />
-      <QuickActions newQuestlineAction={featured && newQuestlineAction} />
+      <OtherQuestlines questlines={others} />
+      <QuickActions newQuestlineAction={featuredId ? newQuestlineAction : undefined} />
       <FamilyOverview />
-      {sheetQuestline && (
-        <LogCashSheet
-          questline={sheetQuestline}
-          header={<QuestlinePicker questlines={active} value={sheetQuestline.id} onChange={setSelected} />}
-          onClose={() => setIsSheetOpen(false)}
-        />
-      )}
       {completion && <GoalCelebration {...completion} />}
     </ParentScreen>
   );

@@ -17,8 +17,13 @@ function lastReadyState(): (report: FamilyReport) => FamilyState {
   };
 }
 
+/** The component renders again only when the result of `selector` changes, compared shallowly. */
+export function useFamilySelector<Selection>(selector: (state: FamilyState) => Selection): Selection {
+  const [getState] = useState(lastReadyState);
+  return useFamilyStore(useShallow((report) => selector(getState(report))));
+}
+
 /** The current rows of some tables. The component renders again only when one of them changes. */
 export function useTables<T extends TableName>(...tables: T[]): Pick<FamilyState, T> {
-  const [stateOf] = useState(lastReadyState);
-  return useFamilyStore(useShallow((report) => pick(stateOf(report), tables)));
+  return useFamilySelector((state) => pick(state, tables));
 }

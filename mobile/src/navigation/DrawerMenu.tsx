@@ -1,8 +1,9 @@
 import { useDrawerStatus, type DrawerContentComponentProps } from '@react-navigation/drawer';
 import { CommonActions } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import useLatestCallback from 'use-latest-callback';
 import { KidModeButton } from '../components/features/kidMode/KidModeButton';
 import { useIsWide } from '../components/layout';
 import { cn, CountBadge, Icon, Logo, Text } from '../components/ui';
@@ -17,10 +18,10 @@ interface MenuItemProps {
   section: Section;
   isActive: boolean;
   count?: number;
-  onPress: () => void;
+  onSelect: (section: Section) => void;
 }
 
-function MenuItem({ section, isActive, count = 0, onPress }: MenuItemProps): ReactElement {
+const MenuItem = memo(function MenuItem({ section, isActive, count = 0, onSelect }: MenuItemProps): ReactElement {
   const { t } = useTranslation();
   const label = t(`nav.sections.${section}`);
   const tone = isActive ? 'primary' : 'ink';
@@ -28,7 +29,7 @@ function MenuItem({ section, isActive, count = 0, onPress }: MenuItemProps): Rea
     <Pressable
       role="button"
       aria-label={count > 0 ? t('nav.waiting', { label, count }) : label}
-      onPress={onPress}
+      onPress={() => onSelect(section)}
       className={cn(
         'min-h-12 flex-row items-center gap-3 rounded-button px-3 py-1 active:opacity-60',
         isActive && 'bg-primary/10',
@@ -41,7 +42,7 @@ function MenuItem({ section, isActive, count = 0, onPress }: MenuItemProps): Rea
       {count > 0 && <CountBadge count={count} />}
     </Pressable>
   );
-}
+});
 
 export function DrawerMenu({ state, navigation }: DrawerContentComponentProps): ReactElement {
   const { t } = useTranslation();
@@ -55,7 +56,7 @@ export function DrawerMenu({ state, navigation }: DrawerContentComponentProps): 
   };
   const stack = state.routes[0].state?.routes.map((route) => route.name) ?? ['Home'];
 
-  function openSection(section: Section): void {
+  const openSection = useLatestCallback((section: Section): void => {
     navigation.closeDrawer();
     if (stack.at(-1) === section) return;
     // A single action, so that `useDiscardGuard` cancels or resumes the whole navigation.
@@ -63,7 +64,7 @@ export function DrawerMenu({ state, navigation }: DrawerContentComponentProps): 
       const homeRoute = { key, name };
       return CommonActions.reset({ routes: section === 'Home' ? [homeRoute] : [homeRoute, { name: section }] });
     });
-  }
+  });
 
   return (
     <View
@@ -89,7 +90,7 @@ export function DrawerMenu({ state, navigation }: DrawerContentComponentProps): 
             section={section}
             isActive={section === stack.filter(isSection).at(-1)}
             count={counts[section]}
-            onPress={() => openSection(section)}
+            onSelect={openSection}
           />
         ))}
         <View className="grow justify-end pt-4">

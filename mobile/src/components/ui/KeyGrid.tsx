@@ -1,5 +1,5 @@
 import { cn } from '@gluestack-ui/utils/nativewind-utils';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { useTranslation } from '../../i18n';
 import { services } from '../../services/appServices';
@@ -15,7 +15,7 @@ interface KeyGridProps {
   disabled?: boolean;
 }
 
-export function KeyGrid({ onKey, decimalKey = '', round, disabled }: KeyGridProps): ReactElement {
+export const KeyGrid = memo(function KeyGrid({ onKey, decimalKey = '', round, disabled }: KeyGridProps): ReactElement {
   const { t } = useTranslation();
   const rows = [
     ['1', '2', '3'],
@@ -71,4 +71,4 @@ export function KeyGrid({ onKey, decimalKey = '', round, disabled }: KeyGridProp
       ))}
     </View>
   );
-}
+});

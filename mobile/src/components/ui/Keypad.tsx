@@ -1,5 +1,6 @@
 import { separatorsOf } from '@paintjar/core';
 import type { ReactElement } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { deviceLocale } from '../../i18n';
 import { DELETE_KEY, KeyGrid } from './KeyGrid';
 
@@ -23,10 +24,7 @@ function textAfterKey(text: string, key: string, separator: string, decimals: nu
 
 export function Keypad({ value, onChange, decimals }: KeypadProps): ReactElement {
   const separator = separatorsOf(deviceLocale()).decimal;
-  return (
-    <KeyGrid
-      decimalKey={decimals > 0 ? separator : undefined}
-      onKey={(key) => onChange(textAfterKey(value, key, separator, decimals))}
-    />
-  );
+  // A stable callback keeps the memoised keys from rendering on every change of `value`.
+  const handleKey = useLatestCallback((key: string) => onChange(textAfterKey(value, key, separator, decimals)));
+  return <KeyGrid decimalKey={decimals > 0 ? separator : undefined} onKey={handleKey} />;
 }

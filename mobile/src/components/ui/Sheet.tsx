@@ -1,10 +1,17 @@
 import { cn } from '@gluestack-ui/utils/nativewind-utils';
-import { useEffect, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import { memo, useEffect, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, {
+  Easing,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+  type SharedValue,
+} from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import useLatestCallback from 'use-latest-callback';
 import { useTranslation } from '../../i18n';
 import { useIsWide } from '../layout/useIsWide';
 import { IconButton } from './Button';
@@ -43,23 +50,45 @@ export function Sheet({ open = true, ...props }: SheetProps): ReactElement | nul
   );
 }
 
-function Panel({ title, onClose, footer, scroll = true, children }: SheetProps): ReactElement {
-  const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
-  const wide = useIsWide();
-  const offset = useSharedValue(RISE);
-  const slide = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
-  useEffect(() => offset.set(withTiming(0, SETTLE)), [offset]);
+interface SheetHeaderProps extends Pick<SheetProps, 'title' | 'onClose'> {
+  /** The panel's vertical translation, which dragging the header changes. */
+  offset: SharedValue<number>;
+}
 
-  const drag = Gesture.Pan()
+// Memoised, so that typing in a sheet does not reconfigure the native gesture handler.
+const SheetHeader = memo(function SheetHeader({ title, offset, onClose }: SheetHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const isWide = useIsWide();
+  const dragGesture = Gesture.Pan()
     .runOnJS(true)
-    .enabled(!wide)
+    .enabled(!isWide)
     .activeOffsetY(10)
     .onUpdate(({ translationY }) => offset.set(Math.max(0, translationY)))
     .onEnd(({ translationY }) => {
       offset.set(withTiming(0, SETTLE));
       if (translationY > DRAG_TO_CLOSE) onClose();
     });
+
+  return (
+    <GestureDetector gesture={dragGesture}>
+      <View collapsable={false} className="pl-5 pr-2 pt-2">
+        {!isWide && <View className="mr-3 h-[5px] w-9 self-center rounded-full bg-soft/30" />}
+        <View className="flex-row items-center gap-2">
+          <DialogTitle className="flex-1">{title}</DialogTitle>
+          <IconButton icon="close" tone="soft" label={t('common.close')} onPress={onClose} />
+        </View>
+      </View>
+    </GestureDetector>
+  );
+});
+
+function Panel({ title, onClose, footer, scroll = true, children }: SheetProps): ReactElement {
+  const handleClose = useLatestCallback(onClose);
+  const insets = useSafeAreaInsets();
+  const wide = useIsWide();
+  const offset = useSharedValue(RISE);
+  const slide = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
+  useEffect(() => offset.set(withTiming(0, SETTLE)), [offset]);
 
   return (
     <KeyboardAvoidingView
@@ -80,15 +109,7 @@ function Panel({ title, onClose, footer, scroll = true, children }: SheetProps):
             className={cn('shrink grow border-line bg-sheet', wide ? 'rounded-hero border' : 'rounded-t-hero border-t')}
             style={{ paddingBottom: wide ? 4 : insets.bottom }}
           >
-            <GestureDetector gesture={drag}>
-              <View collapsable={false} className="pl-5 pr-2 pt-2">
-                {!wide && <View className="mr-3 h-[5px] w-9 self-center rounded-full bg-soft/30" />}
-                <View className="flex-row items-center gap-2">
-                  <DialogTitle className="flex-1">{title}</DialogTitle>
-                  <IconButton icon="close" tone="soft" label={t('common.close')} onPress={onClose} />
-                </View>
-              </View>
-            </GestureDetector>
+            <SheetHeader title={title} offset={offset} onClose={handleClose} />
             {scroll ? (
               <SheetScroll>{children}</SheetScroll>
             ) : (

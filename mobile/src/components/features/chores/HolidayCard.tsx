@@ -1,5 +1,5 @@
 import { childrenOf, isPaused, type Child } from '@paintjar/core';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTables } from '../../../hooks/useTables';
 import { useToday } from '../../../hooks/useToday';
 import { useTranslation } from '../../../i18n';
@@ -10,7 +10,7 @@ import { describeHoliday } from './describeHoliday';
 import { HolidaySheet } from './HolidaySheet';
 
 /** Opens `HolidaySheet`, and lists the current and planned holidays. */
-export function HolidayCard(): ReactElement {
+export const HolidayCard = memo(function HolidayCard(): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
   const children = childrenOf(useTables('children'));
@@ -58,4 +58,4 @@ export function HolidayCard(): ReactElement {
       {isSheetOpen && <HolidaySheet onClose={() => setIsSheetOpen(false)} />}
     </Card>
   );
-}
+});

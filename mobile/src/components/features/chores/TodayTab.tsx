@@ -1,5 +1,5 @@
 import { choresOn, isPaused, type Child, type ChoreOfDay, type Day } from '@paintjar/core';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useTables } from '../../../hooks/useTables';
 import { useToday } from '../../../hooks/useToday';
@@ -20,10 +20,9 @@ function describeProgress(child: Child, dueChores: ChoreOfDay[], today: Day): st
   return i18n.t('chores.today.progress', { done: doneCount, total: dueChores.length });
 }
 
-function DueChoreRow({ child, dueChore }: { child: Child; dueChore: ChoreOfDay }): ReactElement {
+const DueChoreRow = memo(function DueChoreRow({ child, chore, status }: ChoreOfDay & { child: Child }): ReactElement {
   const { t } = useTranslation();
   const { markAndApprove } = useChoreDecisions();
-  const { chore, status } = dueChore;
 
   if (status === 'approved') {
     const icon = <Icon name="checkmark-circle" tone="success" size={32} />;
@@ -41,7 +40,7 @@ function DueChoreRow({ child, dueChore }: { child: Child; dueChore: ChoreOfDay }
       trailing={<Icon name="ellipse-outline" tone="soft" size={32} />}
     />
   );
-}
+});
 
 export function TodayTab(): ReactElement {
   const { t } = useTranslation();
@@ -55,7 +54,7 @@ export function TodayTab(): ReactElement {
     return (
       <ChildCard child={child} detail={describeProgress(child, dueChores, today)}>
         {dueChores.map((dueChore) => (
-          <DueChoreRow key={dueChore.chore.id} child={child} dueChore={dueChore} />
+          <DueChoreRow key={dueChore.chore.id} child={child} {...dueChore} />
         ))}
       </ChildCard>
     );

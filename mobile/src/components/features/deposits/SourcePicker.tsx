@@ -1,5 +1,5 @@
 import { childrenOf, jarsOf } from '@paintjar/core';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useMoney } from '../../../hooks/useMoney';
 import { useTables } from '../../../hooks/useTables';
 import { useTranslation } from '../../../i18n';
@@ -12,7 +12,7 @@ interface SourcePickerProps {
   onChange: (childId: string | null) => void;
 }
 
-export function SourcePicker({ value, onChange }: SourcePickerProps): ReactElement | null {
+export const SourcePicker = memo(function SourcePicker({ value, onChange }: SourcePickerProps): ReactElement | null {
   const { t } = useTranslation();
   const { format } = useMoney();
   const tables = useTables('children', 'jars');
@@ -42,4 +42,4 @@ export function SourcePicker({ value, onChange }: SourcePickerProps): ReactEleme
       </ChipScroller>
     </Field>
   );
-}
+});

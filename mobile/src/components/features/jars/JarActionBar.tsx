@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useTranslation } from '../../../i18n';
 import type { Tone } from '../../../theme';
@@ -8,7 +8,11 @@ import { JAR_ACTIONS, type JarAction } from './useJarEntryForm';
 
 const ACTION_TONES: Record<JarAction, Tone> = { add: 'save', move: 'primary', spend: 'spend', give: 'share' };
 
-export function JarActionBar({ onSelect }: { onSelect: (action: JarAction) => void }): ReactElement {
+export const JarActionBar = memo(function JarActionBar({
+  onSelect,
+}: {
+  onSelect: (action: JarAction) => void;
+}): ReactElement {
   const { t } = useTranslation();
   return (
     <View className="flex-row gap-2">
@@ -24,4 +28,4 @@ export function JarActionBar({ onSelect }: { onSelect: (action: JarAction) => vo
       ))}
     </View>
   );
-}
+});

@@ -1,6 +1,7 @@
-import { JAR_KINDS, jarsOf, type JarKind, type JarTransaction } from '@paintjar/core';
+import { JAR_KINDS, jarsOf, type Day, type JarKind, type JarTransaction } from '@paintjar/core';
 import { FlashList } from '@shopify/flash-list';
-import { useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { dequal } from 'dequal';
+import { memo, useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useFamily } from '../../../hooks/useFamily';
 import { useHistory, type History } from '../../../hooks/useHistory';
@@ -57,6 +58,35 @@ function EmptyHistory({ jarFilter }: { jarFilter: JarFilter }): ReactElement {
   );
 }
 
+interface HistoryListItemProps extends HistoryItem {
+  today: Day;
+  onSelectEntry: (entry: HistoryEntry) => void;
+}
+
+// Props are compared deeply, because every history read builds new `entry` objects.
+const HistoryListItem = memo(function HistoryListItem({
+  entry,
+  isFirstOfDay,
+  isLastOfDay,
+  today,
+  onSelectEntry,
+}: HistoryListItemProps): ReactElement {
+  return (
+    <View>
+      {isFirstOfDay && (
+        <Text role="heading" aria-level={3} variant="label" tone="soft" className="px-1 pb-2 pt-4">
+          {friendlyDay(entry.day, today)}
+        </Text>
+      )}
+      <HistoryRow
+        entry={entry}
+        onPress={() => onSelectEntry(entry)}
+        className={cn('px-3', !isFirstOfDay && 'rounded-t-none border-t-0', !isLastOfDay && 'rounded-b-none')}
+      />
+    </View>
+  );
+}, dequal);
+
 interface JarHistoryProps {
   childId: string;
   /** Rendered above the history and scrolls with it. */
@@ -64,27 +94,14 @@ interface JarHistoryProps {
   onSelectEntry: (entry: HistoryEntry) => void;
 }
 
-export function JarHistory({ childId, header, onSelectEntry }: JarHistoryProps): ReactElement {
+export const JarHistory = memo(function JarHistory({ childId, header, onSelectEntry }: JarHistoryProps): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
   const [jarFilter, setJarFilter] = useState<JarFilter>('all');
   const { rows, isLoading, error, loadMore, retry } = useHistoryItems(childId, jarFilter);
 
   const renderItem = useCallback(
-    ({ item: { entry, isFirstOfDay, isLastOfDay } }: { item: HistoryItem }) => (
-      <View>
-        {isFirstOfDay && (
-          <Text role="heading" aria-level={3} variant="label" tone="soft" className="px-1 pb-2 pt-4">
-            {friendlyDay(entry.day, today)}
-          </Text>
-        )}
-        <HistoryRow
-          entry={entry}
-          onPress={() => onSelectEntry(entry)}
-          className={cn('px-3', !isFirstOfDay && 'rounded-t-none border-t-0', !isLastOfDay && 'rounded-b-none')}
-        />
-      </View>
-    ),
+    ({ item }: { item: HistoryItem }) => <HistoryListItem {...item} today={today} onSelectEntry={onSelectEntry} />,
     [today, onSelectEntry],
   );
 
@@ -123,4 +140,4 @@ export function JarHistory({ childId, header, onSelectEntry }: JarHistoryProps):
       }
     />
   );
-}
+});

@@ -1,6 +1,7 @@
 import { childTotalMinor, JAR_KINDS, jarsOf } from '@paintjar/core';
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { useChildJars } from '../../../hooks/useChildJars';
 import { useMoney } from '../../../hooks/useMoney';
 import { useTables } from '../../../hooks/useTables';
 import { useTranslation } from '../../../i18n';
@@ -30,8 +31,9 @@ export function JarRow({ childId, size = 84 }: JarRowProps): ReactElement | null
   const palette = usePalette();
   const money = useMoney();
   const { fontScale } = useWindowDimensions();
-  const tables = useTables('children', 'jars');
-  if (!tables.children[childId]) return null;
+  const { children } = useTables('children');
+  const tables = useChildJars(childId);
+  if (!children[childId]) return null;
 
   const jars = jarsOf(tables, childId);
   const totalMinor = childTotalMinor(tables, childId);

@@ -1,8 +1,8 @@
 import { childTotalMinor, type Child } from '@paintjar/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useChildJars } from '../../../hooks/useChildJars';
 import { useMoney } from '../../../hooks/useMoney';
-import { useTables } from '../../../hooks/useTables';
 import { useTranslation } from '../../../i18n';
 import { Avatar, Card, IconButton, Text } from '../../ui';
 import { JarRow } from '../jars/JarRow';
@@ -16,7 +16,7 @@ interface ChildCardProps {
 export function ChildCard({ child: { id, name, colour }, onOpen, onEdit }: ChildCardProps): ReactElement {
   const { t } = useTranslation();
   const money = useMoney();
-  const amount = money.format(childTotalMinor(useTables('jars'), id));
+  const amount = money.format(childTotalMinor(useChildJars(id), id));
   return (
     <View>
       <Card aria-label={t('kids.childTotal', { name, amount })} onPress={onOpen} className="gap-3">

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useMoney } from '../../../hooks/useMoney';
 import { useTables } from '../../../hooks/useTables';
 import { useTranslation } from '../../../i18n';
+import { useFamilyStore } from '../../../stores/familyStore';
 import { submitOrWarn } from '../../../stores/submitOrWarn';
 import { confirm, toast } from '../../ui';
 import { ChildSheet, type ChildProfile } from './ChildSheet';
@@ -25,7 +26,7 @@ function changedFields(before: ChildProfile, after: ChildProfile): Partial<Child
 export function useChildEditor({ onRemoved }: { onRemoved?: () => void } = {}): ChildEditor {
   const { t } = useTranslation();
   const money = useMoney();
-  const tables = useTables('children', 'jars');
+  const tables = useTables('children');
   const [open, setOpen] = useState<{ child?: Child }>();
   const child = open?.child;
   const close = (): void => setOpen(undefined);
@@ -42,7 +43,7 @@ export function useChildEditor({ onRemoved }: { onRemoved?: () => void } = {}): 
   }
 
   async function remove({ id, name }: Child): Promise<void> {
-    const jars = jarsOf(tables, id);
+    const jars = jarsOf(useFamilyStore.getState().state, id);
     const [save, spend, share] = JAR_KINDS.map((kind) => money.format(jars[kind].balanceMinor));
     const isConfirmed = await confirm({
       title: t('kids.remove.title', { name }),

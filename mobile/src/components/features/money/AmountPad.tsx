@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { memo, type ReactElement, type ReactNode, type Ref } from 'react';
 import { TextInput, View } from 'react-native';
 import { useMoney } from '../../../hooks/useMoney';
 import { useTranslation } from '../../../i18n';
@@ -8,6 +8,23 @@ import { Chip, FieldError, Keypad, Text, useAnnouncement } from '../../ui';
 const QUICK_AMOUNTS = [1, 2, 5, 10];
 /** Currencies without decimals have small units, so pocket money runs in hundreds. */
 const QUICK_AMOUNTS_WHOLE = [100, 200, 500, 1000];
+
+const QuickAmounts = memo(function QuickAmounts({ onSelect }: { onSelect: (text: string) => void }): ReactElement {
+  const money = useMoney();
+  const quickAmounts = money.decimals ? QUICK_AMOUNTS : QUICK_AMOUNTS_WHOLE;
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      {quickAmounts.map((major) => (
+        <Chip
+          key={major}
+          label={money.format(major * 10 ** money.decimals)}
+          onPress={() => onSelect(String(major))}
+          className="grow px-1"
+        />
+      ))}
+    </View>
+  );
+});
 
 interface AmountPadProps {
   /** The amount as typed. */
@@ -35,7 +52,6 @@ export function AmountPad({
   const { t } = useTranslation();
   const palette = usePalette();
   const money = useMoney();
-  const quickAmounts = money.decimals ? QUICK_AMOUNTS : QUICK_AMOUNTS_WHOLE;
   useAnnouncement(value);
   return (
     <View className="gap-3">
@@ -57,18 +73,7 @@ export function AmountPad({
         />
         {!!error && <FieldError message={error} />}
       </View>
-      {hasQuickAmounts && (
-        <View className="flex-row flex-wrap gap-2">
-          {quickAmounts.map((major) => (
-            <Chip
-              key={major}
-              label={money.format(major * 10 ** money.decimals)}
-              onPress={() => onChange(String(major))}
-              className="grow px-1"
-            />
-          ))}
-        </View>
-      )}
+      {hasQuickAmounts && <QuickAmounts onSelect={onChange} />}
       {children}
       <Keypad value={value} onChange={onChange} decimals={money.decimals} />
     </View>

@@ -1,6 +1,6 @@
 import { questlinesOf, type Questline } from '@paintjar/core';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { useTables } from '../../../hooks/useTables';
+import { useFamilySelector } from '../../../hooks/useTables';
 import { useFamilyStore } from '../../../stores/familyStore';
 import type { FamilyReport } from '../../../sync/reports';
 
@@ -13,8 +13,8 @@ export interface GoalCompletion {
 
 /** Returns the Questline that last changed from active to completed and passed `filter`, until `onClose` is called. */
 export function useGoalCompletion(filter: (questline: Questline) => boolean): GoalCompletion | null {
-  const { questlines } = useTables('questlines');
   const [beforeCompletion, setBeforeCompletion] = useState<Questline | null>(null);
+  const questline = useFamilySelector(({ questlines }) => beforeCompletion && questlines[beforeCompletion.id]);
 
   const detectCompletion = useEffectEvent(({ state }: FamilyReport, previous: FamilyReport) => {
     const completed = questlinesOf(previous.state, 'active').find(
@@ -25,7 +25,6 @@ export function useGoalCompletion(filter: (questline: Questline) => boolean): Go
   useEffect(() => useFamilyStore.subscribe((current, previous) => detectCompletion(current, previous)), []);
 
   if (!beforeCompletion) return null;
-  const questline: Questline | undefined = questlines[beforeCompletion.id];
   if (questline?.status !== 'completed') {
     setBeforeCompletion(null);
     return null;
