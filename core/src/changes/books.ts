@@ -26,11 +26,13 @@ function toPatch(edits: Edits): Patch {
 export class Books {
   private readonly kept: Edits = new Map();
   private draft: Edits = new Map();
+  /** Results of `working`. An edit of a table, or dropping that edit, invalidates its entry. */
+  private readonly workingRowsCache = new Map<TableName, readonly Row[]>();
 
   constructor(private readonly shelf: Shelf) {}
 
   find<T extends TableName>(table: T, id: string, within?: readonly string[]): RowOf[T] | undefined {
-    return this.findAll(table, [id], within)[0];
+    return (this.peek(table, id) as RowOf[T] | null | undefined) ?? this.findAll(table, [id], within)[0];
   }
 
   findAll<T extends TableName>(table: T, ids: readonly string[], within?: readonly string[]): RowOf[T][] {
@@ -51,8 +53,13 @@ export class Books {
   }
 
   /** The table's working rows, which cost no loading. */
-  working<T extends TableName>(table: T): RowOf[T][] {
-    return this.edited(table, this.shelf.stateRows(table)).filter((row) => isMember(TABLES[table].working, row));
+  working<T extends TableName>(table: T): readonly RowOf[T][] {
+    let rows = this.workingRowsCache.get(table);
+    if (!rows) {
+      rows = this.edited(table, this.shelf.stateRows(table)).filter((row) => isMember(TABLES[table].working, row));
+      this.workingRowsCache.set(table, rows);
+    }
+    return rows as readonly RowOf[T][];
   }
 
   where<T extends TableName>(table: T, field: 'childId' | 'questlineId', value: string): RowOf[T][] {
@@ -74,21 +81,23 @@ export class Books {
 
   put<T extends TableName>(table: T, row: RowOf[T]): void {
     record(this.draft, table, row.id, row);
+    this.workingRowsCache.delete(table);
   }
 
   /** Writes the fields that are given, and nothing if none of them differs. */
   update<T extends TableName>(table: T, row: RowOf[T], edit: Partial<RowOf[T]>): RowOf[T] {
-    const changed = Object.entries(edit).filter(
-      ([field, value]) => value !== undefined && value !== fieldOf(row, field),
-    );
-    if (changed.length === 0) return row;
-    const next = { ...row, ...Object.fromEntries(changed) };
+    const fields = Object.keys(edit) as (keyof RowOf[T])[];
+    const changedFields = fields.filter((field) => edit[field] !== undefined && edit[field] !== row[field]);
+    if (changedFields.length === 0) return row;
+    const next = { ...row };
+    for (const field of changedFields) next[field] = (edit as RowOf[T])[field];
     this.put(table, next);
     return next;
   }
 
   remove(table: TableName, id: string): void {
     record(this.draft, table, id, null);
+    this.workingRowsCache.delete(table);
   }
 
   keepDraft(): Patch {
@@ -99,6 +108,7 @@ export class Books {
   }
 
   dropDraft(): void {
+    for (const table of this.draft.keys()) this.workingRowsCache.delete(table);
     this.draft = new Map();
   }
 
