@@ -215,3 +215,16 @@ test('with several goals, the one chosen in the sheet gets the deposit and leads
   await expectProgress(phone, 20);
   await expect(phone.button(`${GOAL_TITLE}, 0% saved, $100.00 to go`)).toBeVisible();
 });
+
+test('the chosen goal still leads Home after a restart', async ({ account, openPhone }) => {
+  await seedGoal(account);
+  await account.seed((seed) => seed.questline('New bike', 5000));
+  const phone = await openPhone(account, { store: PRO });
+  await fillLogCash(phone, '10');
+  await getRadio(phone, 'New bike').click();
+  await phone.button('Save').click();
+  await expectProgress(phone, 20);
+
+  await phone.page.reload();
+  await expectProgress(phone, 20);
+});

@@ -1,5 +1,5 @@
 import { questlinesOf } from '@paintjar/core';
-import { useRef, useState, type ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { PaymentsNotice } from '../../src/components/features/allowance/PaymentsNotice';
 import { ApprovalAlert } from '../../src/components/features/chores/ApprovalAlert';
@@ -20,13 +20,14 @@ import { useFamilySelector } from '../../src/hooks/useTables';
 import { useTranslation } from '../../src/i18n';
 import { ParentScreen } from '../../src/navigation/ParentScreen';
 import type { RouteProps } from '../../src/navigation/routes';
+import { saveSelectedQuestline, useHomeStore } from '../../src/stores/homeStore';
 
 export function HomeScreen({ navigation }: RouteProps<'Home'>): ReactElement {
   const { t } = useTranslation();
   const family = useFamily();
   const completion = useGoalCompletion(() => navigation.isFocused());
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
-  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const selectedId = useHomeStore((state) => state.selectedQuestlineId);
 
   // These selectors omit the featured row, so that a deposit does not render the whole screen.
   const activeIds = useFamilySelector((state) => questlinesOf(state, 'active').map(({ id }) => id));
@@ -37,7 +38,7 @@ export function HomeScreen({ navigation }: RouteProps<'Home'>): ReactElement {
   function featureQuestline(questlineId: string): void {
     // The painting must be in view when the sheet closes and the new paint appears.
     scrollRef.current?.scrollTo({ y: 0 });
-    setSelectedId(questlineId);
+    saveSelectedQuestline(questlineId);
   }
 
   const newQuestlineAction = { label: t('questlines.new'), onPress: () => navigation.navigate('QuestlineForm') };

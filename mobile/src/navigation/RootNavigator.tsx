@@ -3,16 +3,17 @@ import { useEffect, type PropsWithChildren, type ReactElement, type ReactNode } 
 import { LoadErrorScreen } from '../../app/auth/LoadErrorScreen';
 import { OpeningScreen } from '../../app/auth/OpeningScreen';
 import { SignInScreen } from '../../app/auth/SignInScreen';
+import { loadHomeState } from '../stores/homeStore';
 import { loadKidMode } from '../stores/kidModeStore';
 import { loadPinState } from '../stores/pinStore';
 import { restoreSession, useSession } from '../stores/sessionStore';
 import { SignedInNavigator } from './SignedInNavigator';
 
 /** Renders `children` only after the Kid Mode flag and PIN lockout are loaded, so a failed read cannot bypass them. */
-function KidModeLoader({ userId, children }: PropsWithChildren<{ userId: string }>): ReactNode {
+function DeviceStateLoader({ userId, children }: PropsWithChildren<{ userId: string }>): ReactNode {
   const { isSuccess, isError, refetch } = useQuery({
-    queryKey: ['kidMode', userId],
-    queryFn: () => Promise.all([loadKidMode(userId), loadPinState(userId)]),
+    queryKey: ['deviceState', userId],
+    queryFn: () => Promise.all([loadKidMode(userId), loadPinState(userId), loadHomeState(userId)]),
     staleTime: Infinity,
     gcTime: 0,
   });
@@ -28,8 +29,8 @@ export function RootNavigator(): ReactElement {
   if (phase === 'unreadable') return <LoadErrorScreen cause="unreadable" onRetry={restoreSession} />;
   if (!account) return <SignInScreen />;
   return (
-    <KidModeLoader key={account.userId} userId={account.userId}>
+    <DeviceStateLoader key={account.userId} userId={account.userId}>
       {phase === 'signedIn' ? <SignedInNavigator userId={account.userId} /> : <SignInScreen />}
-    </KidModeLoader>
+    </DeviceStateLoader>
   );
 }
