@@ -10,8 +10,9 @@ import { JarArt } from '../../art';
 import { cn, Text } from '../../ui';
 
 const HALF_FULL_MINOR = 1200;
-/** The longest amount, in characters, that fits a third of a small phone. */
-const LONGEST_SIDE_BY_SIDE = 8;
+/** The longest amounts, in characters, that fit a third of a small phone in the large and the small font. */
+const MAX_LARGE_AMOUNT_LENGTH = 8;
+const MAX_SMALL_AMOUNT_LENGTH = 10;
 const STACKED_JAR_SIZE = 52;
 
 /** A jar has no limit, so the first coins raise the pile most and it never quite reaches the lid. */
@@ -38,7 +39,9 @@ export function JarRow({ childId, size = 84 }: JarRowProps): ReactElement | null
   const jars = jarsOf(tables, childId);
   const totalMinor = childTotalMinor(tables, childId);
   const amounts = JAR_KINDS.map((kind) => money.format(jars[kind].balanceMinor));
-  const isStacked = amounts.some((amount) => amount.length * fontScale > LONGEST_SIDE_BY_SIDE);
+  const scaledLength = Math.max(...amounts.map((amount) => amount.length)) * fontScale;
+  const isStacked = scaledLength > MAX_SMALL_AMOUNT_LENGTH;
+  const hasSmallFont = !isStacked && scaledLength > MAX_LARGE_AMOUNT_LENGTH;
   return (
     <View className={isStacked ? 'gap-2' : 'flex-row'}>
       {JAR_KINDS.map((kind, index) => (
@@ -59,7 +62,10 @@ export function JarRow({ childId, size = 84 }: JarRowProps): ReactElement | null
             <Text variant="caption" tone={kind} className="font-bold">
               {t(`common.jars.${kind}`)}
             </Text>
-            <Text variant="heading" className="font-extrabold tracking-[-0.4px]">
+            <Text
+              variant="heading"
+              className={cn('font-extrabold tracking-[-0.4px]', hasSmallFont && 'text-[14px] leading-[20px]')}
+            >
               {amounts[index]}
             </Text>
           </View>

@@ -8,19 +8,21 @@ import { Chip, FieldError, Keypad, Text, useAnnouncement } from '../../ui';
 const QUICK_AMOUNTS = [1, 2, 5, 10];
 /** Currencies without decimals have small units, so pocket money runs in hundreds. */
 const QUICK_AMOUNTS_WHOLE = [100, 200, 500, 1000];
+/** The longest label, in characters, of which four fit in a row on a small phone. */
+const MAX_SHORT_LABEL_LENGTH = 7;
 
 const QuickAmounts = memo(function QuickAmounts({ onSelect }: { onSelect: (text: string) => void }): ReactElement {
   const money = useMoney();
-  const quickAmounts = money.decimals ? QUICK_AMOUNTS : QUICK_AMOUNTS_WHOLE;
+  const options = (money.decimals ? QUICK_AMOUNTS : QUICK_AMOUNTS_WHOLE).map((major) => ({
+    major,
+    label: money.format(major * 10 ** money.decimals),
+  }));
+  const hasLongLabel = options.some(({ label }) => label.length > MAX_SHORT_LABEL_LENGTH);
+  const visibleOptions = hasLongLabel ? options.slice(1) : options;
   return (
     <View className="flex-row flex-wrap gap-2">
-      {quickAmounts.map((major) => (
-        <Chip
-          key={major}
-          label={money.format(major * 10 ** money.decimals)}
-          onPress={() => onSelect(String(major))}
-          className="grow px-1"
-        />
+      {visibleOptions.map(({ major, label }) => (
+        <Chip key={major} label={label} onPress={() => onSelect(String(major))} className="grow px-1" />
       ))}
     </View>
   );
