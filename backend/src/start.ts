@@ -22,7 +22,16 @@ export interface RunningServer {
   stop(): Promise<void>;
 }
 
-const QUICKEST_COMPRESSION = { level: 1, brotli: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } } };
+/** Holds a compressed sync page, so that zlib needs one thread pool task for it instead of one per 16 kB. */
+const COMPRESSION_CHUNK_BYTES = 128 * 1024;
+
+const COMPRESSION_OPTIONS = {
+  // A smaller body, such as the pull of one change, takes longer to compress than to send.
+  threshold: '4kb',
+  level: 1,
+  chunkSize: COMPRESSION_CHUNK_BYTES,
+  brotli: { chunkSize: COMPRESSION_CHUNK_BYTES, params: { [constants.BROTLI_PARAM_QUALITY]: 1 } },
+};
 
 /** Longer than a phone's pause between pulls, and than the minute for which proxies reuse a connection. */
 const KEEP_ALIVE_MS = 65_000;
@@ -49,7 +58,7 @@ export async function start(services: Services, options: StartOptions = {}): Pro
   app.set('etag', false);
   app.use(helmet());
   if (options.corsOrigin) app.enableCors({ origin: options.corsOrigin, exposedHeaders: ['Retry-After'], maxAge: 7200 });
-  app.use(compression(QUICKEST_COMPRESSION));
+  app.use(compression(COMPRESSION_OPTIONS));
   app.useBodyParser('raw', { type: isImageUpload, limit: LIMITS.imageBytes });
   app.useBodyParser('json', { limit: LIMITS.pushBytes });
   app.enableShutdownHooks(['SIGINT', 'SIGTERM']);
