@@ -12,6 +12,7 @@ import { everyPixel, texture } from './raster/texture';
 
 const PRIMER: Rgb = [0.95, 0.8, 0.62];
 const IVORY: Rgb = [1, 0.98, 0.9];
+const GAMMA = 1.3;
 const PASSES = [
   { size: 1, coats: 2.4, contrast: 1 },
   { size: 0.55, coats: 0.7, contrast: 1 },
@@ -114,6 +115,11 @@ function brushOver(easel: Easel, shape: ColouredShape, mask: Mask): void {
   }
 }
 
+/** Equals `value ** GAMMA`, which V8 computes more slowly. */
+function applyGamma(value: number): number {
+  return value > 0 ? Math.exp(GAMMA * Math.log(value)) : 0;
+}
+
 function lightRidges({ sheet, relief }: Easel): void {
   const soft = blur(relief, WIDTH, 1);
   const weave = texture(4.2);
@@ -123,7 +129,7 @@ function lightRidges({ sheet, relief }: Easel): void {
     const slope = (relief[after] - relief[before]) * 0.5 + (soft[after] - soft[before]) * 0.9 + weave[texel] * 0.03;
     const light = 1 + clamp(slope, -1, 1) * 0.19;
     const gloss = smoothstep(0.4, 1.3, slope) * 0.12;
-    for (let at = pixel * 3; at < pixel * 3 + 3; at++) sheet[at] = Math.max(0, sheet[at]) ** 1.3 * light + gloss;
+    for (let at = pixel * 3; at < pixel * 3 + 3; at++) sheet[at] = applyGamma(sheet[at]) * light + gloss;
   });
 }
 
