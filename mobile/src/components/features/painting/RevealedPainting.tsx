@@ -6,6 +6,7 @@ import { SCENE_ART, type SceneSubject } from '../../../../assets/paintings';
 import { usePaintingSource } from '../../../hooks/usePaintingSource';
 import { useTables } from '../../../hooks/useTables';
 import { useTranslation } from '../../../i18n';
+import { Deferred } from '../../layout';
 import { cn } from '../../ui';
 import { Brush } from './Brush';
 import { PAPER } from './canvas';
@@ -85,7 +86,9 @@ export function RevealedPainting({ isThumbnail, className, ...props }: RevealedP
       style={{ backgroundColor: PAPER }}
     >
       {painting && isThumbnail && (
-        <PaintUnderSketch painting={painting} painted={clearedCells(savedMinor, targetMinor)} />
+        <Deferred>
+          <PaintUnderSketch painting={painting} painted={clearedCells(savedMinor, targetMinor)} />
+        </Deferred>
       )}
       {painting && !isThumbnail && <LiveLayers painting={painting} {...props} />}
     </View>
