@@ -57,12 +57,16 @@ export function useHistory<T extends TableName>(
         return shallow(before, next) ? before : next;
       });
     }
-    readHistory(table, JSON.parse(prefix) as string[], { filter, from, limit: count + 1 }).then(
-      (found) => show(found, null),
-      (error: Error) => show(null, error),
-    );
+    // A cached read resolves in a microtask, so its rows would otherwise render before the screen's next frame.
+    const frameId = requestAnimationFrame(() => {
+      readHistory(table, JSON.parse(prefix) as string[], { filter, from, limit: count + 1 }).then(
+        (found) => show(found, null),
+        (error: Error) => show(null, error),
+      );
+    });
     return () => {
       isCurrent = false;
+      cancelAnimationFrame(frameId);
     };
   }, [table, prefix, list, filter, from, count, revision, attempt]);
 

@@ -70,10 +70,10 @@ it('pages and filters history, and refreshes it without loading again', async ()
 
   loading.length = 0;
   await act(async () => result.current.loadMore());
+  await waitFor(() => expect([result.current.rows.length, result.current.hasMore]).toEqual([60, false]));
   const shown = result.current.rows;
-  expect([shown.length, result.current.hasMore]).toEqual([60, false]);
   await act(() => submit(gift(childId, 500)));
-  expect(result.current.rows[0].amountMinor).toBe(500);
+  await waitFor(() => expect(result.current.rows[0].amountMinor).toBe(500));
   expect(result.current.rows[1]).toBe(shown[0]);
   expect(loading).not.toContain(true);
 });
