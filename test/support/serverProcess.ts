@@ -27,7 +27,7 @@ export function runFromSource(entry: string, env: Record<string, string>, args: 
 export function runCompiled(entry: string, env: Record<string, string>, args: string[] = []): ServerProcess {
   const child = fork(entry, args, {
     cwd: BACKEND_DIR,
-    execArgv: ['--enable-source-maps'],
+    execArgv: ['--enable-source-maps', '--heap-growing-percent=50'],
     env: { ...process.env, ...env },
     silent: true,
   });

@@ -1,4 +1,5 @@
 import type { Server } from 'node:http';
+import { clearInterval, setInterval } from 'node:timers';
 import { Injectable, type BeforeApplicationShutdown } from '@nestjs/common';
 import { HttpAdapterHost } from '@nestjs/core';
 

@@ -2,6 +2,9 @@ import { useRef, useState } from 'react';
 import { i18n } from '../../i18n';
 import { toast } from './toastStore';
 
+/** A local save settles sooner than this, so it shows no spinner and costs no extra render. */
+const BUSY_DELAY_MS = 150;
+
 /** May return a promise. */
 export type PressHandler = () => unknown;
 
@@ -27,8 +30,9 @@ export function useGuardedPress(onPress?: PressHandler): { press: () => void; bu
     const result = onPress?.();
     if (!(result instanceof Promise)) return;
     running.current = true;
-    setBusy(true);
+    const busyTimer = setTimeout(() => setBusy(true), BUSY_DELAY_MS);
     void result.catch(reportFailure).finally(() => {
+      clearTimeout(busyTimer);
       running.current = false;
       setBusy(false);
     });

@@ -1,5 +1,5 @@
 import { fields, getCompletingDepositMinor, matchMinor, remainingMinor, type Questline } from '@paintjar/core';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 import { z } from 'zod';
 import { useMoney } from '../../../hooks/useMoney';
@@ -42,13 +42,17 @@ export function useLogCashForm(questline: Questline, onSaved: () => void): LogCa
   // One id for the form's lifetime makes a repeated submit idempotent.
   const [depositId] = useState(newId);
 
-  const schema = z.object({
-    amount: money.field(),
-    childId: fields.id.nullable(),
-    isMatchChecked: z.boolean(),
-    note: fields.note,
-    savedOn: fields.day.refine((day) => day <= today, 'dateInFuture').nullable(),
-  });
+  const schema = useMemo(
+    () =>
+      z.object({
+        amount: money.field(),
+        childId: fields.id.nullable(),
+        isMatchChecked: z.boolean(),
+        note: fields.note,
+        savedOn: fields.day.refine((day) => day <= today, 'dateInFuture').nullable(),
+      }),
+    [money, today],
+  );
   const { control, formState, handleSubmit, setError } = useSchemaForm(schema, {
     amount: '',
     childId: null,
