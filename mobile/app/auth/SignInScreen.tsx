@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { CodeStep } from '../../src/components/features/auth/CodeStep';
 import { EmailStep } from '../../src/components/features/auth/EmailStep';
-import { SamplePainting } from '../../src/components/features/auth/SamplePainting';
+import { SamplePainting } from '../../src/components/features/painting/SamplePainting';
 import { PinSheet } from '../../src/components/features/pin/PinSheet';
 import { Screen } from '../../src/components/layout';
 import { Button, Logo, Notice, Text } from '../../src/components/ui';
@@ -37,7 +37,9 @@ export function SignInScreen(): ReactElement {
 
   return (
     <Screen narrow className="justify-center gap-5 pt-4">
-      {height >= MIN_HEIGHT_FOR_PAINTING && !isCodeSent && !endedBecause && <SamplePainting />}
+      {height >= MIN_HEIGHT_FOR_PAINTING && !isCodeSent && !endedBecause && (
+        <SamplePainting sceneId="seaside" seed={1} paintedPercent={60} className="rounded-hero border border-line" />
+      )}
       <View className="items-center gap-2">
         <View className="flex-row items-center gap-3">
           <Logo size={52} />

@@ -1,4 +1,5 @@
 import { toast } from '../components/ui/toastStore';
+import { i18n } from '../i18n';
 import { problemText } from '../i18n/problemText';
 import { submit, type Submission, type SubmitResult } from './familyStore';
 
@@ -7,4 +8,10 @@ export async function submitOrWarn(...intents: Submission[]): Promise<SubmitResu
   const result = await submit(...intents);
   if (!result.ok) toast({ message: problemText(result.problem), tone: 'danger' });
   return result;
+}
+
+/** For a toast's Undo action: submits `intents`, and shows the outcome in a new toast. */
+export async function undoOrWarn(...intents: Submission[]): Promise<void> {
+  const { ok } = await submitOrWarn(...intents);
+  if (ok) toast({ message: i18n.t('common.undone') });
 }

@@ -2,7 +2,7 @@ import { clearedCells, minorToNextCell, type Child, type Deposit, type Intent, t
 import type { Money } from '../../../hooks/useMoney';
 import { i18n } from '../../../i18n';
 import { rehearse } from '../../../stores/familyStore';
-import { submitOrWarn } from '../../../stores/submitOrWarn';
+import { submitOrWarn, undoOrWarn } from '../../../stores/submitOrWarn';
 import { confirm, toast } from '../../ui';
 
 type DepositKey = Pick<Deposit, 'id' | 'questlineId'>;
@@ -28,8 +28,7 @@ export async function undoDeposit(deposit: DepositKey): Promise<void> {
     });
     if (!isConfirmed) return;
   }
-  const result = await submitOrWarn(createDeleteIntent(deposit, reopensGoal));
-  if (result.ok) toast({ message: i18n.t('common.undone') });
+  await undoOrWarn(createDeleteIntent(deposit, reopensGoal));
 }
 
 /** Asks for confirmation, naming each consequence. `child` owns the Save jar that the deposit came from. */

@@ -1,6 +1,7 @@
 import {
   dayOf,
   JAR_KINDS,
+  sumAmounts,
   type Day,
   type Jar,
   type JarKind,
@@ -25,10 +26,6 @@ export interface HistoryEntry {
 function getEntryKind({ kind, steps, choreId }: JarTransaction): JarTransactionKind {
   if (steps <= MOVE_STEP_COUNT) return kind;
   return choreId ? 'chore' : 'allowance';
-}
-
-function sumAmounts(transactions: readonly JarTransaction[]): number {
-  return transactions.reduce((sum, { amountMinor }) => sum + amountMinor, 0);
 }
 
 /** Groups `transactions` by entry and preserves their order. They may be filtered to one jar. */

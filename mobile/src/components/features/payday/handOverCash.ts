@@ -1,12 +1,11 @@
 import { handOver, undoHandOver, type Jar, type Questline } from '@paintjar/core';
 import { i18n } from '../../../i18n';
 import { services } from '../../../services/appServices';
-import { submitOrWarn } from '../../../stores/submitOrWarn';
+import { submitOrWarn, undoOrWarn } from '../../../stores/submitOrWarn';
 import { toast } from '../../ui';
 
 async function undoPayday(rows: readonly (Jar | Questline)[]): Promise<void> {
-  const { ok } = await submitOrWarn(...rows.map(undoHandOver));
-  if (ok) toast({ message: i18n.t('common.undone') });
+  await undoOrWarn(...rows.map(undoHandOver));
 }
 
 /** Marks what these jars and goals were owed, as the parent saw them, as handed over. */

@@ -1,6 +1,7 @@
-import { formatAmount, type Change, type ChangeData, type FamilyState, type JarKind } from '@paintjar/core';
+import { formatAmount, type Change, type ChangeData, type FamilyState } from '@paintjar/core';
 import { LESSONS } from '../../../content/lessons';
 import { deviceLocale, i18n, weekdayName } from '../../../i18n';
+import { getJarName } from '../jars/formatting';
 import { getTimeZoneCity } from '../settings/timeZoneOptions';
 
 export interface NameSources {
@@ -33,10 +34,6 @@ function getChoreName(id: string, sources: NameSources): string {
   return title
     ? i18n.t('sync.childsChore', { title, child: getChildName(childId, sources) })
     : i18n.t('sync.gone.chore');
-}
-
-function getJarName(kind: JarKind): string {
-  return i18n.t(`common.jars.${kind}`);
 }
 
 function listFamilyEdits({ name, currency, timeZone, pinHash }: ChangeData<'family.edit'>): string {
